@@ -1,0 +1,6 @@
+import type { Migration } from './Migration';
+
+export const noteSuggestionsMigration: Migration = {
+  name: 'noteSuggestions',
+  sql: 'SELECT 1',
+};

@@ -1,0 +1,6 @@
+import type { Migration } from './Migration';
+
+export const noteFingerprintsMigration: Migration = {
+  name: 'noteFingerprints',
+  sql: 'SELECT 1',
+};

@@ -1,0 +1,6 @@
+import type { Migration } from './Migration';
+
+export const readingMigration: Migration = {
+  name: 'reading',
+  sql: 'SELECT 1',
+};

@@ -1,0 +1,6 @@
+import type { Migration } from './Migration';
+
+export const studyMigration: Migration = {
+  name: 'study',
+  sql: 'SELECT 1',
+};

@@ -1,0 +1,6 @@
+import type { Migration } from './Migration';
+
+export const groupsMigration: Migration = {
+  name: 'groups',
+  sql: 'SELECT 1',
+};

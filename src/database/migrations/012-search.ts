@@ -1,0 +1,6 @@
+import type { Migration } from './Migration';
+
+export const searchMigration: Migration = {
+  name: 'search',
+  sql: 'SELECT 1',
+};

@@ -1,0 +1,6 @@
+import type { Migration } from './Migration';
+
+export const backupMigration: Migration = {
+  name: 'backup',
+  sql: 'SELECT 1',
+};

@@ -1,0 +1,35 @@
+import type { CalendarDate, Timestamp } from './dates';
+import type { VerseRef } from './VerseRef';
+
+export type NoteKind = 'typed' | 'handwritten';
+
+/** The fields that the editor changes. An optional text field is the empty string when unset. */
+export interface NoteContent {
+  kind: NoteKind;
+  title: string;
+  speaker: string;
+  church: string;
+  date: CalendarDate;
+  body: string;
+  /** The passages that the user entered. */
+  refs: VerseRef[];
+  themes: string[];
+  folderId: string | null;
+  lessonText: string;
+}
+
+export interface Note extends NoteContent {
+  id: string;
+  /** `refs`, or the body's first reference when `refs` is empty. */
+  passages: VerseRef[];
+  seriesId: string | null;
+  createdAt: Timestamp;
+  updatedAt: Timestamp;
+}
+
+/** What a list row needs of a saved note, or of a draft that was never saved. */
+export interface NoteSummary extends Pick<Note, 'id' | 'kind' | 'title' | 'speaker' | 'date' | 'themes'> {
+  excerpt: string;
+  passages: VerseRef[];
+  hasDraft: boolean;
+}
