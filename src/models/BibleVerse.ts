@@ -1,0 +1,37 @@
+import type { BibleVersion } from './BibleVersion';
+
+export type VerseStyle =
+  /** A word that the KJV's translators supplied, printed in italics. */
+  | 'added'
+  /** LORD, printed in small capitals. */
+  | 'divineName'
+  | 'wordsOfJesus'
+  /** A search match. */
+  | 'match';
+
+/** Spans of different styles may overlap. */
+export interface VerseSpan {
+  style: VerseStyle;
+  startIndex: number;
+  /** Exclusive. */
+  endIndex: number;
+}
+
+/** A Psalm title, an acrostic letter or a speaker label, printed before the character at `index`. */
+export interface VerseHeading {
+  kind: 'title' | 'acrostic' | 'speaker';
+  index: number;
+  text: string;
+}
+
+export interface BibleVerse {
+  version: BibleVersion;
+  book: number;
+  chapter: number;
+  verse: number;
+  /** Free of markup. Empty when `version` omits the verse. */
+  text: string;
+  spans: VerseSpan[];
+  headings: VerseHeading[];
+  startsParagraph: boolean;
+}
