@@ -1,0 +1,5 @@
+export type TipResult = 'ok' | 'cancelled' | 'failed';
+
+export interface TipService {
+  purchase(): Promise<TipResult>;
+}
