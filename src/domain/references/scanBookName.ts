@@ -1,0 +1,63 @@
+import type { Book } from '../../models/Book';
+import { findBook } from './bookNames';
+import { matchAt, SPACE } from './patterns';
+
+export interface BookToken {
+  book: Book;
+  /** The name as typed, with its ordinal and without a trailing dot. */
+  name: string;
+  hasDot: boolean;
+  hasChapterWord: boolean;
+  startIndex: number;
+  /** The index of the first digit after the name. */
+  endIndex: number;
+}
+
+const ORDINAL = `[123](?:st|nd|rd)?\\.?${SPACE}|(?:i{1,3}|first|second|third)\\.?[ \\u00a0]${SPACE}`;
+const NAME = 'songs? of [a-z]{3,7}|acts of the apostles|[a-z]{2,16}';
+const CHAPTER_WORD = `,?[ \\u00a0]${SPACE}(?:chapters?|chaps?|chs?)\\.?`;
+const CANDIDATE = `\\b(${ORDINAL})?(${NAME})(\\.)?(${CHAPTER_WORD})?${SPACE}(?=\\d)`;
+
+const CANDIDATE_PATTERN = new RegExp(CANDIDATE, 'gi');
+const STICKY_CANDIDATE_PATTERN = new RegExp(CANDIDATE, 'iy');
+const LIST_MARKER_PATTERN = /^\d\./;
+// `\b` is ASCII-only, so it also matches after an accented letter, as in "Jérom 3".
+const WORD_CHARACTER_PATTERN = /[\u00c0-\u024f]/;
+
+function toBookToken(match: RegExpExecArray): BookToken | null {
+  const [candidate, ordinal = '', name = '', dot, chapterWord] = match;
+  const unnumberedBook = findBook(name);
+  // In "1. John 3:16" the digit numbers a list item.
+  const isListItem = unnumberedBook?.name === 'John' && LIST_MARKER_PATTERN.test(ordinal);
+  const numberedBook = ordinal && !isListItem ? findBook(ordinal + name) : undefined;
+  const book = numberedBook ?? unnumberedBook;
+  if (!book) return null;
+  return {
+    book,
+    name: numberedBook ? ordinal + name : name,
+    hasDot: dot !== undefined,
+    hasChapterWord: chapterWord !== undefined,
+    startIndex: match.index + (numberedBook ? 0 : ordinal.length),
+    endIndex: match.index + candidate.length,
+  };
+}
+
+/** The numbered book ("1 Peter") that starts at `index` and is followed by a number. */
+export function scanNumberedBook(text: string, index: number): BookToken | null {
+  const match = matchAt(STICKY_CANDIDATE_PATTERN, text, index);
+  const token = match && toBookToken(match);
+  return token?.startIndex === index ? token : null;
+}
+
+/** The first book name at or after `index` that is followed by a number. */
+export function findBookToken(text: string, index: number): BookToken | null {
+  CANDIDATE_PATTERN.lastIndex = index;
+  for (let match = CANDIDATE_PATTERN.exec(text); match; match = CANDIDATE_PATTERN.exec(text)) {
+    const token = toBookToken(match);
+    if (!token || WORD_CHARACTER_PATTERN.test(text.charAt(token.startIndex - 1))) continue;
+    // In "Mark 1 Peter 5:7" the 1 belongs to Peter. John needs no ordinal, so "Genesis 1 John 1" keeps its chapter.
+    const followingBook = scanNumberedBook(text, token.endIndex)?.book;
+    if (!followingBook || followingBook.name.endsWith('John')) return token;
+  }
+  return null;
+}
