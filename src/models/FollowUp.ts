@@ -12,3 +12,6 @@ export interface FollowUp extends FollowUpKey {
   /** The date of the sermon or study session, or the date on which the prayer was written. */
   date: CalendarDate;
 }
+
+/** `snoozed` lasts 14 days; `muted` is permanent. */
+export type FollowUpDismissal = 'snoozed' | 'muted';

@@ -26,5 +26,10 @@ export const plansMigration: Migration = {
     ) STRICT, WITHOUT ROWID;
     CREATE INDEX plan_days_by_date ON plan_days (date);
     CREATE INDEX plan_days_by_read_at ON plan_days (read_at) WHERE read_at IS NOT NULL;
+
+    CREATE TRIGGER reminders_end_with_plan AFTER DELETE ON plans
+    BEGIN
+      DELETE FROM reminders WHERE target_type = 'plan' AND target_id = old.id;
+    END;
   `,
 };

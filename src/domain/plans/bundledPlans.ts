@@ -1,0 +1,42 @@
+import { BOOKS } from '../../data/books';
+import { STARTER_PLAN_DAYS } from '../../data/plans/starterPlanDays';
+import { YEARLY_CHAPTER_COUNTS } from '../../data/plans/yearlyChapterCounts';
+import type { BundledPlanKind } from '../../models/Plan';
+import type { VerseRef } from '../../models/VerseRef';
+import { parseReferenceField } from '../references/parseReferenceField';
+import { createChapterRef } from '../references/verseRefs';
+
+interface BundledPlan {
+  title: string;
+  description: string;
+  dayCount: number;
+  /** At a reading speed of about 180 words a minute. */
+  minutesPerDay: number;
+}
+
+export const BUNDLED_PLANS: Record<BundledPlanKind, BundledPlan> = {
+  starter: {
+    title: 'First 30 days',
+    description:
+      'New to Scripture? Follow the whole story in thirty short readings, with a line to guide you into each.',
+    dayCount: STARTER_PLAN_DAYS.length,
+    minutesPerDay: 5,
+  },
+  yearly: {
+    title: 'Bible in a year',
+    description:
+      'Every chapter from Genesis to Revelation, shared out so that each day is about the same length.',
+    dayCount: YEARLY_CHAPTER_COUNTS.length,
+    minutesPerDay: 12,
+  },
+};
+
+/** The passages of each day, in order. */
+export function getBundledSchedule(kind: BundledPlanKind): VerseRef[][] {
+  if (kind === 'starter') return STARTER_PLAN_DAYS.map((day) => parseReferenceField(day.passages));
+
+  const remainingChapters = BOOKS.flatMap((book) =>
+    book.verseCounts.map((_, index) => createChapterRef({ book: book.number, chapter: index + 1 })),
+  );
+  return YEARLY_CHAPTER_COUNTS.map((chapterCount) => remainingChapters.splice(0, chapterCount));
+}
