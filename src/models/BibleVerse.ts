@@ -35,3 +35,11 @@ export interface BibleVerse {
   headings: VerseHeading[];
   startsParagraph: boolean;
 }
+
+/** An inclusive range of book numbers. */
+export interface BookRange {
+  firstBook: number;
+  lastBook: number;
+}
+
+export type BibleSearchResult = Pick<BibleVerse, 'version' | 'book' | 'chapter' | 'verse' | 'text'>;

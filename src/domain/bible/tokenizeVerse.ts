@@ -1,0 +1,32 @@
+import type { BibleVersion } from '../../models/BibleVersion';
+
+export interface SearchToken {
+  term: string;
+  startIndex: number;
+  endIndex: number;
+}
+
+export type HyphenMode = 'join' | 'split';
+
+/** The KJV hyphenates names (Beer-sheba), and the WEB compounds of whole words (father-in-law). */
+export const HYPHEN_MODES: Record<BibleVersion, HyphenMode> = { KJV: 'join', WEB: 'split' };
+
+// A possessive 's is a token of its own, so "love" matches "love's". A contraction stays one token, so
+// "hell" does not match "he'll".
+const TOKEN_PATTERNS: Record<HyphenMode, RegExp> = {
+  join: /['’]s\b|[a-zæÆ\d]+(?:(?:-|['’](?!s\b))[a-zæÆ\d]+)*/gi,
+  split: /['’]s\b|[a-zæÆ\d]+(?:['’](?!s\b)[a-zæÆ\d]+)*/gi,
+};
+
+function foldTerm(word: string): string {
+  return word.toLowerCase().replace(/æ/g, 'ae').replace(/’/g, "'").replace(/-/g, '');
+}
+
+/** The tokenizer of the search index, of queries and of match marking. Changing it requires a new scripture.db. */
+export function tokenizeVerse(text: string, hyphenMode: HyphenMode): SearchToken[] {
+  return [...text.matchAll(TOKEN_PATTERNS[hyphenMode])].map((match) => ({
+    term: foldTerm(match[0]),
+    startIndex: match.index,
+    endIndex: match.index + match[0].length,
+  }));
+}
