@@ -1,19 +1,15 @@
 import type { CalendarDate, Timestamp } from './dates';
+import type { PlanDayKey } from './Plan';
 import type { VerseRef } from './VerseRef';
 
 export type StudyState = 'running' | 'reflecting' | 'praying' | 'done' | 'abandoned';
-
-export interface StudyPlanDay {
-  planId: string;
-  dayIndex: number;
-}
 
 /** What the user chooses before a session starts. */
 export interface StudyOptions {
   /** `null` means no limit. */
   minutes: number | null;
   passages: VerseRef[];
-  planDay: StudyPlanDay | null;
+  planDay: PlanDayKey | null;
   shouldBlockApps: boolean;
 }
 
@@ -29,5 +25,14 @@ export interface StudySession extends StudyOptions {
   /** When the reflection was saved, which also starts the prayer timer. */
   reflectedAt: Timestamp | null;
   prayedSeconds: number;
+  /** The time of the user's last action. A transition that time alone causes does not advance it. */
   updatedAt: Timestamp;
+}
+
+export type BlockingStatus =
+  'off' | 'blocking' | 'permissionDenied' | 'unavailable' | 'noAppsSelected' | 'startFailed' | 'stopFailed';
+
+export interface StudyStatus {
+  activeSession: StudySession | null;
+  blockingStatus: BlockingStatus;
 }

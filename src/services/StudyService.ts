@@ -1,0 +1,60 @@
+import { Mutex } from 'async-mutex';
+
+import type { StudyRepository } from '../database/study/StudyRepository';
+import type { AppBlocker } from '../device/AppBlocker';
+import { requiresBlocking, type StudyEvent } from '../domain/study/studyStateMachine';
+import { getExpiryTime } from '../domain/study/studyTimers';
+import type { BlockingStatus, StudyOptions, StudySession, StudyStatus } from '../models/StudySession';
+
+/** Each method resolves once the blocker agrees with the stored state. A blocker failure is a status. */
+export interface StudyService {
+  reconcileStatus(): Promise<StudyStatus>;
+  startSession(options: StudyOptions): Promise<StudyStatus>;
+  applyEvent(sessionId: string, event: StudyEvent): Promise<StudyStatus>;
+}
+
+// The blocker is one per process. Unserialised, a slow start could follow the stop that was meant to end it.
+const blockerMutex = new Mutex();
+
+export function createStudyService(repository: StudyRepository, appBlocker: AppBlocker): StudyService {
+  async function startBlocking(session: StudySession): Promise<BlockingStatus> {
+    const permission = await appBlocker.getPermission();
+    if (permission !== 'granted') return permission === 'unavailable' ? 'unavailable' : 'permissionDenied';
+    if ((await appBlocker.getSelectionCount()) === 0) return 'noAppsSelected';
+    await appBlocker.startBlocking(getExpiryTime(session));
+    return 'blocking';
+  }
+
+  async function reconcileBlocker(session: StudySession | null): Promise<BlockingStatus> {
+    const status =
+      session && requiresBlocking(session)
+        ? await startBlocking(session).catch((): BlockingStatus => 'startFailed')
+        : 'off';
+    if (status === 'blocking') return status;
+    return appBlocker.stopBlocking().then(
+      () => status,
+      () => 'stopFailed',
+    );
+  }
+
+  function reconcileStatus(): Promise<StudyStatus> {
+    return blockerMutex.runExclusive(async () => {
+      const activeSession = await repository.getActiveSession();
+      return { activeSession, blockingStatus: await reconcileBlocker(activeSession) };
+    });
+  }
+
+  return {
+    reconcileStatus,
+
+    async startSession(options) {
+      await repository.startSession(options);
+      return reconcileStatus();
+    },
+
+    async applyEvent(sessionId, event) {
+      await repository.applyEvent(sessionId, event);
+      return reconcileStatus();
+    },
+  };
+}
