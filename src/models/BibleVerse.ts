@@ -1,4 +1,5 @@
 import type { BibleVersion } from './BibleVersion';
+import type { VerseRef } from './VerseRef';
 
 export type VerseStyle =
   /** A word that the KJV's translators supplied, printed in italics. */
@@ -43,3 +44,15 @@ export interface BookRange {
 }
 
 export type BibleSearchResult = Pick<BibleVerse, 'version' | 'book' | 'chapter' | 'verse' | 'text'>;
+
+export type StyledText = Pick<BibleVerse, 'text' | 'spans'>;
+
+/** Verses joined into one paragraph. `text` is empty when `version` omits all of them. */
+export interface Passage extends StyledText {
+  version: BibleVersion;
+  refs: VerseRef[];
+  /** `John 3:16` */
+  reference: string;
+  /** `John 3:16 · KJV` */
+  label: string;
+}

@@ -12,3 +12,6 @@ export interface Highlight {
   color: HighlightColor;
   createdAt: Timestamp;
 }
+
+/** The highlights of one chapter, by verse number. */
+export type VerseColors = Readonly<Record<number, HighlightColor | null>>;

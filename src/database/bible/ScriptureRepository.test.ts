@@ -99,6 +99,14 @@ describe('search', () => {
     expect(new Set(results.map(({ book }) => book))).toEqual(new Set([45]));
   });
 
+  test('limits results to the given verses', async () => {
+    const results = await repository.searchAmongVerses(buildSearch('shepherd'), [
+      { book: 19, chapter: 23, verseStart: 1 },
+      { book: 19, chapter: 23, verseStart: 2 },
+    ]);
+    expect(results).toEqual([expect.objectContaining({ book: 19, chapter: 23, verse: 1 })]);
+  });
+
   test('pages through every match once', async () => {
     const search = buildSearch('"fear not"');
     const firstPage = await repository.searchVerses(search);

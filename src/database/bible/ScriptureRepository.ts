@@ -1,4 +1,4 @@
-import type { SqlDatabase } from '../../device/SqlDatabase';
+import type { SqlDatabase, SqlValue } from '../../device/SqlDatabase';
 import type { QueryClause } from '../../domain/bible/parseBibleQuery';
 import { toVerseId } from '../../domain/bible/verseIds';
 import type {
@@ -25,6 +25,8 @@ export interface ScriptureRepository {
   countMatches(search: BibleSearch): Promise<number>;
   /** One page in canonical order, starting after `previousResult`. */
   searchVerses(search: BibleSearch, previousResult?: BibleSearchResult): Promise<BibleSearchResult[]>;
+  /** The first page of matches among the first verses of `refs`. */
+  searchAmongVerses(search: BibleSearch, refs: readonly VerseRef[]): Promise<BibleSearchResult[]>;
 }
 
 interface VerseRow extends Pick<BibleVerse, 'book' | 'chapter' | 'verse'> {
@@ -63,7 +65,7 @@ function toMatchExpression(clauses: QueryClause[]): string {
     .join(' AND ');
 }
 
-function toSearchParams({ clauses, books }: BibleSearch): Record<string, string | number> {
+function toSearchParams({ clauses, books }: BibleSearch): Record<string, SqlValue> {
   return {
     expression: toMatchExpression(clauses),
     afterId: toVerseId({ book: books.firstBook, chapter: 0 }, 0),
@@ -99,6 +101,25 @@ export function createScriptureRepository(database: SqlDatabase): ScriptureRepos
     return rows.map((row) => toBibleVerse(version, row));
   }
 
+  async function getSearchPage(
+    search: BibleSearch,
+    condition: string,
+    params: Record<string, SqlValue>,
+  ): Promise<BibleSearchResult[]> {
+    if (search.clauses.length === 0) return [];
+    return database.getAll(
+      `SELECT version, book, chapter, verse, text
+       FROM (
+         SELECT rowid AS id FROM ${getMatchSource(search.version)} AND ${condition}
+         ORDER BY rowid LIMIT ${SEARCH_PAGE_SIZE}
+       )
+       CROSS JOIN bible_verses
+         ON (version, book, chapter, verse) = (:version, id / 1000000, id / 1000 % 1000, id % 1000)
+       ORDER BY id`,
+      { ...toSearchParams(search), ...params, version: search.version },
+    );
+  }
+
   return {
     getVerses,
 
@@ -114,20 +135,17 @@ export function createScriptureRepository(database: SqlDatabase): ScriptureRepos
       return row?.matchCount ?? 0;
     },
 
-    async searchVerses(search, previousResult) {
-      if (search.clauses.length === 0) return [];
-      return database.getAll<BibleSearchResult>(
-        `SELECT version, book, chapter, verse, text
-         FROM (SELECT rowid AS id FROM ${getMatchSource(search.version)} ORDER BY rowid LIMIT ${SEARCH_PAGE_SIZE})
-         CROSS JOIN bible_verses
-           ON (version, book, chapter, verse) = (:version, id / 1000000, id / 1000 % 1000, id % 1000)
-         ORDER BY id`,
-        {
-          ...toSearchParams(search),
-          ...(previousResult && { afterId: toVerseId(previousResult, previousResult.verse) }),
-          version: search.version,
-        },
-      );
-    },
+    searchVerses: (search, previousResult) =>
+      getSearchPage(
+        search,
+        'TRUE',
+        previousResult ? { afterId: toVerseId(previousResult, previousResult.verse) } : {},
+      ),
+
+    // The unary plus stops SQLite from running the full-text query once per ID.
+    searchAmongVerses: (search, refs) =>
+      getSearchPage(search, '+rowid IN (SELECT value FROM json_each(:ids))', {
+        ids: JSON.stringify(refs.map((ref) => toVerseId(ref, ref.verseStart))),
+      }),
   };
 }
