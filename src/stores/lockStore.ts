@@ -1,11 +1,15 @@
 import { create } from 'zustand';
 
-export interface LockState {
-  /** Independent of the app lock: unlocking the app does not unlock private prayers. */
-  isPrivateUnlocked: boolean;
-  /** Takes effect only while the app lock setting is on. */
-  isAppLocked: boolean;
-}
+import {
+  INITIAL_LOCK_STATE,
+  type LockEvent,
+  type LockState,
+  reduceLockState,
+} from '../domain/lock/lockRules';
 
 /** Never persisted: every process starts locked. */
-export const useLockStore = create<LockState>(() => ({ isPrivateUnlocked: false, isAppLocked: true }));
+export const useLockStore = create<LockState>(() => INITIAL_LOCK_STATE);
+
+export function dispatchLockEvent(event: LockEvent): void {
+  useLockStore.setState((state) => reduceLockState(state, event));
+}
