@@ -42,3 +42,12 @@ export interface PrayerDraft {
   prayerId: string;
   content: PrayerContent;
 }
+
+export interface TrashedPrayer {
+  id: string;
+  title: string;
+  deletedAt: Timestamp;
+}
+
+/** `locked` tells a screen that already holds the id to ask for the unlock; it carries no content. */
+export type PrayerLookup<Value> = { status: 'found'; value: Value } | { status: 'locked' | 'missing' };

@@ -13,3 +13,8 @@ export interface Reminder extends ReminderSchedule {
   id: string;
   target: ReminderTarget;
 }
+
+export interface TitledReminder extends Reminder {
+  /** The prayer's or plan's title. Null for Word of the day and where the title is withheld. */
+  title: string | null;
+}
