@@ -61,5 +61,11 @@ export const prayersMigration: Migration = {
       updated_at TEXT NOT NULL,
       content TEXT NOT NULL
     ) STRICT;
+
+    -- content is a JSON PrayerAnswer.
+    CREATE TABLE prayer_answer_drafts (
+      prayer_id TEXT PRIMARY KEY REFERENCES prayers (id) ON DELETE CASCADE,
+      content TEXT NOT NULL
+    ) STRICT;
   `,
 };

@@ -55,3 +55,20 @@ test('saving a public prayer while locked cannot delete its private draft', asyn
   await drafts.saveDraft('first', PRIVATE_CONTENT);
   await expect(addPrayer('first')).rejects.toThrow('private prayers are locked');
 });
+
+test('clearing the title and body deletes the draft', async () => {
+  const { drafts } = await createPrayerFixture();
+  await drafts.saveDraft('first', PUBLIC_CONTENT);
+  await drafts.saveDraft('first', { ...PUBLIC_CONTENT, title: '', body: ' ' });
+  expect(await drafts.listDrafts()).toEqual([]);
+});
+
+test('recording an answer deletes its draft', async () => {
+  const { prayers, drafts, addPrayer } = await createPrayerFixture();
+  const answer = { text: 'Home again', date: '2027-01-11' };
+  await addPrayer('first');
+  await drafts.saveAnswerDraft('first', answer);
+  expect(await drafts.findAnswerDraft('first')).toEqual(answer);
+  await prayers.recordAnswer('first', answer);
+  expect(await drafts.findAnswerDraft('first')).toBeNull();
+});

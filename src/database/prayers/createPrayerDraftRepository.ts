@@ -1,4 +1,6 @@
-import type { PrayerContent, PrayerDraft, PrayerLookup } from '../../models/Prayer';
+import type { SqlExecutor } from '../../device/SqlDatabase';
+import { getPrayerTitle } from '../../domain/prayers/getPrayerTitle';
+import type { PrayerAnswer, PrayerContent, PrayerDraft, PrayerLookup } from '../../models/Prayer';
 import type { RepositoryContext } from '../RepositoryContext';
 import { assertPrayerAccess, isPrayerPrivate } from './assertPrayerAccess';
 import { readAccessiblePrayers } from './prayerAccess';
@@ -12,9 +14,17 @@ export interface PrayerDraftRepository {
   /**
    * Succeeds while locked, because the last autosave follows the lock on going to the background.
    * A draft that is private then stays private, whatever `content.isPrivate` says.
+   * A draft without a title or body is deleted.
    */
   saveDraft(prayerId: string, content: PrayerContent): Promise<void>;
   discardDraft(prayerId: string): Promise<void>;
+  findAnswerDraft(prayerId: string): Promise<PrayerAnswer | null>;
+  /** Succeeds while locked, as `saveDraft` does. Recording the answer deletes it. */
+  saveAnswerDraft(prayerId: string, answer: PrayerAnswer): Promise<void>;
+}
+
+export async function deleteDraftRow(transaction: SqlExecutor, prayerId: string): Promise<void> {
+  await transaction.run('DELETE FROM prayer_drafts WHERE prayer_id = ?', [prayerId]);
 }
 
 export function createPrayerDraftRepository(context: RepositoryContext): PrayerDraftRepository {
@@ -47,6 +57,7 @@ export function createPrayerDraftRepository(context: RepositoryContext): PrayerD
 
     saveDraft: (prayerId, content) =>
       database.runTransaction(async (transaction) => {
+        if (getPrayerTitle(content) === '') return deleteDraftRow(transaction, prayerId);
         const includeDraft = !context.isPrivateUnlocked();
         const isPrivate =
           content.isPrivate || (await isPrayerPrivate(transaction, prayerId, { includeDraft }));
@@ -66,7 +77,27 @@ export function createPrayerDraftRepository(context: RepositoryContext): PrayerD
     discardDraft: (prayerId) =>
       database.runTransaction(async (transaction) => {
         await assertPrayerAccess(context, transaction, prayerId, { includeDraft: true });
-        await transaction.run('DELETE FROM prayer_drafts WHERE prayer_id = ?', [prayerId]);
+        await deleteDraftRow(transaction, prayerId);
       }),
+
+    findAnswerDraft: (prayerId) =>
+      readAccessiblePrayers(context, async (sources) => {
+        const row = await database.getFirst<{ content: string }>(
+          `SELECT content
+           FROM prayer_answer_drafts
+           JOIN ${sources.prayers} AS prayer ON prayer.id = prayer_id
+           WHERE prayer_id = ?`,
+          [prayerId],
+        );
+        return row && JSON.parse(row.content);
+      }),
+
+    saveAnswerDraft: async (prayerId, answer) => {
+      await database.run(
+        `INSERT INTO prayer_answer_drafts (prayer_id, content) VALUES (:prayerId, :content)
+         ON CONFLICT (prayer_id) DO UPDATE SET content = :content`,
+        { prayerId, content: JSON.stringify(answer) },
+      );
+    },
   };
 }

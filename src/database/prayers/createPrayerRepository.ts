@@ -1,3 +1,4 @@
+import type { SqlExecutor } from '../../device/SqlDatabase';
 import type {
   Prayer,
   PrayerAnswer,
@@ -8,6 +9,7 @@ import type {
 } from '../../models/Prayer';
 import type { RepositoryContext } from '../RepositoryContext';
 import { assertPrayerAccess, isPrayerPrivate, updatePrayerRow } from './assertPrayerAccess';
+import { deleteDraftRow } from './createPrayerDraftRepository';
 import { readAccessiblePrayers } from './prayerAccess';
 import {
   LAST_PRAYED_DATE,
@@ -46,19 +48,14 @@ export function createPrayerRepository(context: RepositoryContext): PrayerReposi
   const { database, clock } = context;
 
   function updateStatus(
+    transaction: SqlExecutor,
     prayerId: string,
     assignments: string,
     params?: Record<string, string>,
   ): Promise<void> {
-    return database.runTransaction((transaction) =>
-      updatePrayerRow(
-        context,
-        transaction,
-        prayerId,
-        `${assignments}, updated_at = :now, last_interacted_at = :now`,
-        { ...params, now: clock.getNow().toISOString() },
-      ),
-    );
+    const allAssignments = `${assignments}, updated_at = :now, last_interacted_at = :now`;
+    const now = clock.getNow().toISOString();
+    return updatePrayerRow(context, transaction, prayerId, allAssignments, { ...params, now });
   }
 
   return {
@@ -110,17 +107,24 @@ export function createPrayerRepository(context: RepositoryContext): PrayerReposi
       database.runTransaction(async (transaction) => {
         await assertPrayerAccess(context, transaction, prayerId, { includeDraft: true });
         await writePrayerContent(transaction, prayerId, content, clock.getNow());
-        await transaction.run('DELETE FROM prayer_drafts WHERE prayer_id = ?', [prayerId]);
+        await deleteDraftRow(transaction, prayerId);
       }),
 
     recordAnswer: (prayerId, { text, date }) =>
-      updateStatus(prayerId, "status = 'answered', answer_text = :text, answered_date = :date", {
-        text,
-        date,
+      database.runTransaction(async (transaction) => {
+        const assignments = "status = 'answered', answer_text = :text, answered_date = :date";
+        await updateStatus(transaction, prayerId, assignments, { text: text.trim(), date });
+        await transaction.run('DELETE FROM prayer_answer_drafts WHERE prayer_id = ?', [prayerId]);
       }),
 
-    archivePrayer: (prayerId) => updateStatus(prayerId, "status = 'archived', answered_date = NULL"),
+    archivePrayer: (prayerId) =>
+      database.runTransaction((transaction) =>
+        updateStatus(transaction, prayerId, "status = 'archived', answered_date = NULL"),
+      ),
 
-    reopenPrayer: (prayerId) => updateStatus(prayerId, "status = 'active', answered_date = NULL"),
+    reopenPrayer: (prayerId) =>
+      database.runTransaction((transaction) =>
+        updateStatus(transaction, prayerId, "status = 'active', answered_date = NULL"),
+      ),
   };
 }

@@ -14,7 +14,7 @@ const ALLOWED_PATH_PREFIXES = [
 ];
 
 const TABLE_REFERENCE =
-  /\b(?:FROM|JOIN|INTO|UPDATE)\s+(?:\w+(?:\s+AS\s+\w+)?\s*,\s*)*"?prayers\b|\bprayer_(?:logs|refs|themes|drafts)\b/;
+  /\b(?:FROM|JOIN|INTO|UPDATE)\s+(?:\w+(?:\s+AS\s+\w+)?\s*,\s*)*"?prayers\b|\bprayer_(?:logs|refs|themes|drafts|answer_drafts)\b/;
 
 const LIVE_SOURCE_NAMES = ['prayers', 'logs', 'refs', 'themes', 'drafts'] as const;
 

@@ -19,6 +19,7 @@ async function createPrivateFixture(): Promise<PrayerFixture> {
   await fixture.prayers.archivePrayer('archived');
   await fixture.trash.trashPrayer('trashed');
   await fixture.drafts.saveDraft('draft', SECRET_CONTENT);
+  await fixture.drafts.saveAnswerDraft('active', { text: 'Secret', date: '2027-01-11' });
   return fixture;
 }
 
@@ -31,6 +32,7 @@ test.each<Operation>([
   ['the pray-through queue', ({ prayers }) => prayers.listPrayerQueue()],
   ['the calendar', ({ logs }) => logs.listPrayedDays('active', JANUARY)],
   ['the draft list', ({ drafts }) => drafts.listDrafts()],
+  ['the answer draft', ({ drafts }) => drafts.findAnswerDraft('active')],
   ['the trash', ({ trash }) => trash.listTrashedPrayers()],
   ['the reminder list', ({ reminders }) => reminders.listReminders()],
 ])('while locked, %s is that of an empty journal', async (_name, read) => {

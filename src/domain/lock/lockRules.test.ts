@@ -8,7 +8,12 @@ import {
   reduceLockState,
 } from './lockRules';
 
-const UNLOCKED_STATE: LockState = { ...INITIAL_LOCK_STATE, isAppLocked: false, isPrivateUnlocked: true };
+const UNLOCKED_STATE: LockState = {
+  ...INITIAL_LOCK_STATE,
+  isAppLocked: false,
+  isPrivateUnlocked: true,
+  mayShowPrivateContent: true,
+};
 const USER_EXIT: LockEvent = { type: 'background', timeMs: 0, isCausedByPrompt: false };
 const PROMPT_EXIT: LockEvent = { type: 'background', timeMs: 0, isCausedByPrompt: true };
 
@@ -80,4 +85,10 @@ test('an unlock that resolves after the user has left is ignored', () => {
   expect(applyEvents(INITIAL_LOCK_STATE, USER_EXIT, { type: 'privateUnlocked' }).isPrivateUnlocked).toBe(
     false,
   );
+});
+
+test('private content stays out of the app switcher until the app returns', () => {
+  const backgroundState = applyEvents(UNLOCKED_STATE, USER_EXIT);
+  expect(backgroundState.mayShowPrivateContent).toBe(true);
+  expect(applyEvents(backgroundState, { type: 'active', timeMs: 1 }).mayShowPrivateContent).toBe(false);
 });

@@ -9,6 +9,8 @@ export const PROMPT_PRIVATE_LOCK_TIMEOUT_MS = MINUTE_MS;
 export interface LockState {
   /** Independent of the app lock: unlocking the app does not unlock private prayers. */
   isPrivateUnlocked: boolean;
+  /** Outlasts `isPrivateUnlocked` in the background, where the last drawn frame may still show a private prayer. */
+  mayShowPrivateContent: boolean;
   /** Takes effect only while the app lock setting is on. */
   isAppLocked: boolean;
   /** True from leaving the foreground until the locks have been re-evaluated on return. */
@@ -24,10 +26,17 @@ export type LockEvent =
 
 export const INITIAL_LOCK_STATE: LockState = {
   isPrivateUnlocked: false,
+  mayShowPrivateContent: false,
   isAppLocked: true,
   isObscured: false,
   backgroundPeriod: null,
 };
+
+function getPrivateAccess(
+  isUnlocked: boolean,
+): Pick<LockState, 'isPrivateUnlocked' | 'mayShowPrivateContent'> {
+  return { isPrivateUnlocked: isUnlocked, mayShowPrivateContent: isUnlocked };
+}
 
 function enterForeground(state: LockState, timeMs: number): LockState {
   if (!state.backgroundPeriod) return { ...state, isObscured: false };
@@ -36,7 +45,7 @@ function enterForeground(state: LockState, timeMs: number): LockState {
   const elapsedMs = timeMs < startTimeMs ? Infinity : timeMs - startTimeMs;
   const appTimeoutMs = isCausedByPrompt ? PROMPT_APP_LOCK_TIMEOUT_MS : APP_LOCK_TIMEOUT_MS;
   return {
-    isPrivateUnlocked: state.isPrivateUnlocked && elapsedMs < PROMPT_PRIVATE_LOCK_TIMEOUT_MS,
+    ...getPrivateAccess(state.isPrivateUnlocked && elapsedMs < PROMPT_PRIVATE_LOCK_TIMEOUT_MS),
     isAppLocked: state.isAppLocked || elapsedMs >= appTimeoutMs,
     isObscured: false,
     backgroundPeriod: null,
@@ -68,8 +77,8 @@ export function reduceLockState(state: LockState, event: LockEvent): LockState {
       };
     case 'privateUnlocked':
       // A prompt that resolves after the user has left the app unlocks nothing.
-      return { ...state, isPrivateUnlocked: state.backgroundPeriod?.isCausedByPrompt ?? true };
+      return { ...state, ...getPrivateAccess(state.backgroundPeriod?.isCausedByPrompt ?? true) };
     case 'privateLocked':
-      return { ...state, isPrivateUnlocked: false };
+      return { ...state, ...getPrivateAccess(false) };
   }
 }
