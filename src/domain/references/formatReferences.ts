@@ -1,6 +1,6 @@
-import { getBook, getVerseCount } from '../../data/books';
+import { getBook, getChapterCount, getVerseCount } from '../../data/books';
 import type { ChapterRef, VerseRef } from '../../models/VerseRef';
-import { createChapterRef, getLastVerse } from './verseRefs';
+import { createChapterRef, getLastVerse, isSameChapter } from './verseRefs';
 
 type BookNameStyle = 'long' | 'short';
 
@@ -53,14 +53,18 @@ function formatLocation(range: RefRange): string {
 }
 
 function formatRange(range: RefRange, previous: RefRange | undefined, style: BookNameStyle): string {
-  if (previous?.last.book !== range.first.book) {
-    return `${previous ? '; ' : ''}${formatBookName(range, style)} ${formatLocation(range)}`;
-  }
-  const continuesVerses =
-    previous.last.chapter === range.first.chapter &&
+  const reference = `${formatBookName(range, style)} ${formatLocation(range)}`;
+  if (!previous) return reference;
+  if (
+    isSameChapter(previous.last, range.first) &&
     !coversWholeChapters(previous) &&
-    !coversWholeChapters(range);
-  return continuesVerses ? `, ${formatVerses(range)}` : `; ${formatLocation(range)}`;
+    !coversWholeChapters(range)
+  ) {
+    return `, ${formatVerses(range)}`;
+  }
+  // In a one-chapter book a lone number would read as a verse, so the name is repeated.
+  const omitsName = previous.last.book === range.first.book && getChapterCount(range.first.book) > 1;
+  return `; ${omitsName ? formatLocation(range) : reference}`;
 }
 
 /** `Psalm 23`, `Genesis 32–34`, `Philippians 3:17–4:1`, `John 3:16, 18; 4:1; Romans 5:1–11`. */
