@@ -21,7 +21,8 @@ export async function createPlanFixture(): Promise<PlanFixture> {
     context,
     plans,
     getDays,
-    getReadIndexes: async (planId) => (await getDays(planId)).filter((day) => day.readAt).map((day) => day.index),
+    getReadIndexes: async (planId) =>
+      (await getDays(planId)).filter((day) => day.readAt).map((day) => day.index),
     saveGroup(groupId, readStates) {
       const now = context.clock.getNow().toISOString();
       const days = Object.entries(readStates).map(([passages, isRead]) => ({

@@ -5,15 +5,21 @@ import { BIBLE_VERSIONS } from '../../models/BibleVersion';
 import { DAILY_CONTENT } from './dailyContent';
 
 const splitSentences = (thought: string): string[] => thought.split(/(?<=[.?!]”?) (?=[A-Z“])/);
-const findRepeats = (values: string[]): string[] => values.filter((value, index) => values.indexOf(value) < index);
+const findRepeats = (values: string[]): string[] =>
+  values.filter((value, index) => values.indexOf(value) < index);
 
 const promiseRefs = DAILY_CONTENT.map((row) => row.promiseRef);
 const verseKeys = promiseRefs.flatMap((ref) =>
-  Array.from({ length: getLastVerse(ref) - ref.verseStart + 1 }, (_, offset) => `${ref.book}:${ref.chapter}:${ref.verseStart + offset}`),
+  Array.from(
+    { length: getLastVerse(ref) - ref.verseStart + 1 },
+    (_, offset) => `${ref.book}:${ref.chapter}:${ref.verseStart + offset}`,
+  ),
 );
 
 it('holds days 1 to 366 in order', () => {
-  expect(DAILY_CONTENT.map((row) => row.dayOfYear)).toEqual(Array.from({ length: 366 }, (_, index) => index + 1));
+  expect(DAILY_CONTENT.map((row) => row.dayOfYear)).toEqual(
+    Array.from({ length: 366 }, (_, index) => index + 1),
+  );
 });
 
 it('uses no verse twice', () => {
@@ -25,13 +31,20 @@ it('uses no word twice', () => {
 });
 
 it.each(BIBLE_VERSIONS)('has text in the %s for every verse', async (version) => {
-  const verses = await createScriptureRepository(openAssetDatabase('scripture.db')).getVerses(version, promiseRefs);
-  const foundKeys = verses.filter(({ text }) => text !== '').map(({ book, chapter, verse }) => `${book}:${chapter}:${verse}`);
+  const verses = await createScriptureRepository(openAssetDatabase('scripture.db')).getVerses(
+    version,
+    promiseRefs,
+  );
+  const foundKeys = verses
+    .filter(({ text }) => text !== '')
+    .map(({ book, chapter, verse }) => `${book}:${chapter}:${verse}`);
   expect(foundKeys.sort()).toEqual([...verseKeys].sort());
 });
 
 it('keeps each thought to between one and three complete sentences', () => {
-  const invalidRows = DAILY_CONTENT.filter(({ thought }) => splitSentences(thought).length > 3 || !/[.?!]”?$/.test(thought));
+  const invalidRows = DAILY_CONTENT.filter(
+    ({ thought }) => splitSentences(thought).length > 3 || !/[.?!]”?$/.test(thought),
+  );
   expect(invalidRows).toEqual([]);
 });
 

@@ -12,10 +12,13 @@ beforeEach(async () => {
   plans = fixture.plans;
 });
 
-const getDates = async (planId: string): Promise<string[]> => (await fixture.getDays(planId)).map((day) => day.date);
+const getDates = async (planId: string): Promise<string[]> =>
+  (await fixture.getDays(planId)).map((day) => day.date);
 
 const buildUtcDates = (startDate: string, dayCount: number): string[] =>
-  Array.from({ length: dayCount }, (_, index) => new Date(Date.parse(startDate) + index * 86_400_000).toISOString().slice(0, 10));
+  Array.from({ length: dayCount }, (_, index) =>
+    new Date(Date.parse(startDate) + index * 86_400_000).toISOString().slice(0, 10),
+  );
 
 describe.each(TEST_TIME_ZONES)('in %s', (timeZone) => {
   switchTimeZone(timeZone);
@@ -64,7 +67,10 @@ it('lists the readings of every plan on a date', async () => {
   await plans.setStartDate('starter', '2027-01-12');
   await fixture.saveGroup('group-1', { 'Mark 1': false });
   const readings = await plans.listReadingsOn('2027-01-11');
-  expect(readings.map(({ plan, day }) => [plan.id, day.index]).sort()).toEqual([['group-1', 0], ['yearly', 10]]);
+  expect(readings.map(({ plan, day }) => [plan.id, day.index]).sort()).toEqual([
+    ['group-1', 0],
+    ['yearly', 10],
+  ]);
 });
 
 it('lists the earliest unread day of each unfinished plan', async () => {

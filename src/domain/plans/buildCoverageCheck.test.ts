@@ -5,11 +5,18 @@ import { createVerseRef, getLastVerse } from '../references/verseRefs';
 import { buildCoverageCheck } from './buildCoverageCheck';
 
 const refArbitrary = fc
-  .tuple(fc.integer({ min: 1, max: 2 }), fc.integer({ min: 1, max: 2 }), fc.integer({ min: 1, max: 8 }), fc.nat(4))
+  .tuple(
+    fc.integer({ min: 1, max: 2 }),
+    fc.integer({ min: 1, max: 2 }),
+    fc.integer({ min: 1, max: 8 }),
+    fc.nat(4),
+  )
   .map(([book, chapter, verse, extraCount]) => createVerseRef({ book, chapter }, verse, verse + extraCount));
 
 const toVerseKeys = (ref: VerseRef): string[] =>
-  Array.from({ length: getLastVerse(ref) - ref.verseStart + 1 }, (_, offset) => [ref.book, ref.chapter, ref.verseStart + offset].join());
+  Array.from({ length: getLastVerse(ref) - ref.verseStart + 1 }, (_, offset) =>
+    [ref.book, ref.chapter, ref.verseStart + offset].join(),
+  );
 
 it('agrees with a verse-by-verse comparison', () => {
   fc.assert(

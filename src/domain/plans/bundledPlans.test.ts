@@ -28,7 +28,10 @@ describe('yearly schedule', () => {
   it('covers all 1,189 chapters once, whole and in canonical order', () => {
     const refs = schedule.flat();
     expect(refs.filter(isWholeChapter)).toHaveLength(1189);
-    expect(refs.map(getNextChapter)).toEqual([...refs.slice(1).map(({ book, chapter }) => ({ book, chapter })), null]);
+    expect(refs.map(getNextChapter)).toEqual([
+      ...refs.slice(1).map(({ book, chapter }) => ({ book, chapter })),
+      null,
+    ]);
   });
 
   it('keeps every day within 35% of the mean word count', async () => {

@@ -20,7 +20,7 @@ export const BUNDLED_PLANS: Record<BundledPlanKind, BundledPlan> = {
     description:
       'New to Scripture? Follow the whole story in thirty short readings, with a line to guide you into each.',
     dayCount: STARTER_PLAN_DAYS.length,
-    minutesPerDay: 5,
+    minutesPerDay: 4,
   },
   yearly: {
     title: 'Bible in a year',
