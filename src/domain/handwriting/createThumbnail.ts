@@ -1,4 +1,5 @@
 import type { InkColor, Stroke, StrokePoint, Thumbnail } from '../../models/Handwriting';
+import { getBounds } from './getBounds';
 
 /** In logical page units. The width is the page's. */
 export const THUMBNAIL_HEIGHT = 270;
@@ -7,10 +8,6 @@ export const THUMBNAIL_HEIGHT = 270;
 const MAX_STROKE_COUNT = 300;
 const MIN_POINT_SPACING = 5;
 const TOP_PADDING = 30;
-
-function findTop({ points }: Stroke): number {
-  return points.reduce((top, [, y]) => Math.min(top, y), Infinity);
-}
 
 function createPolyline(points: readonly StrokePoint[], originY: number): string {
   const vertices: StrokePoint[] = [];
@@ -26,9 +23,10 @@ function createPolyline(points: readonly StrokePoint[], originY: number): string
 
 /** `strokes` are those of one page. */
 export function createThumbnail(strokes: readonly Stroke[]): Thumbnail {
-  const originY = strokes.reduce((top, stroke) => Math.min(top, findTop(stroke)), Infinity) - TOP_PADDING;
+  const originY =
+    strokes.reduce((top, stroke) => Math.min(top, getBounds(stroke.points).top), Infinity) - TOP_PADDING;
   const visibleStrokes = strokes.filter(
-    (stroke) => findTop(stroke) < originY + THUMBNAIL_HEIGHT - TOP_PADDING,
+    (stroke) => getBounds(stroke.points).top < originY + THUMBNAIL_HEIGHT - TOP_PADDING,
   );
   const pathsByColor = new Map<InkColor, string>();
   for (const { color, points } of visibleStrokes.slice(0, MAX_STROKE_COUNT)) {

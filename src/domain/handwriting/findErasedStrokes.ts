@@ -1,30 +1,8 @@
 import type { Stroke, StrokePoint } from '../../models/Handwriting';
+import { getBounds, type Bounds } from './getBounds';
 import { PEN_DIAMETERS } from './strokeOutline';
 
 export const ERASER_RADIUS = 18;
-
-interface Bounds {
-  left: number;
-  top: number;
-  right: number;
-  bottom: number;
-}
-
-const boundsCache = new WeakMap<readonly StrokePoint[], Bounds>();
-
-function getBounds(points: readonly StrokePoint[]): Bounds {
-  const cachedBounds = boundsCache.get(points);
-  if (cachedBounds) return cachedBounds;
-  const bounds = { left: Infinity, top: Infinity, right: -Infinity, bottom: -Infinity };
-  for (const [x, y] of points) {
-    bounds.left = Math.min(bounds.left, x);
-    bounds.top = Math.min(bounds.top, y);
-    bounds.right = Math.max(bounds.right, x);
-    bounds.bottom = Math.max(bounds.bottom, y);
-  }
-  boundsCache.set(points, bounds);
-  return bounds;
-}
 
 function areBoundsWithin(a: Bounds, b: Bounds, distance: number): boolean {
   return Math.max(a.left - b.right, b.left - a.right, a.top - b.bottom, b.top - a.bottom) <= distance;
