@@ -1,0 +1,3 @@
+export type GroupRoutes = {
+  JoinGroup: { code?: string } | undefined;
+};

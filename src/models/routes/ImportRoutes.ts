@@ -1,0 +1,3 @@
+export type ImportRoutes = {
+  NoteImport: undefined;
+};

@@ -1,0 +1,3 @@
+export type JourneyRoutes = {
+  YearReview: { year: number };
+};

@@ -1,0 +1,4 @@
+export type PlanRoutes = {
+  Plans: undefined;
+  PlanDetail: { planId: string };
+};

@@ -1,0 +1,3 @@
+export type SearchRoutes = {
+  JournalSearch: { query?: string; theme?: string } | undefined;
+};

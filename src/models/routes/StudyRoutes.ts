@@ -1,0 +1,6 @@
+export type StudyRoutes = {
+  StudySetup: undefined;
+  StudySession: undefined;
+  Reflection: { sessionId: string };
+  BlockedApps: undefined;
+};

@@ -1,0 +1,4 @@
+export type WordRoutes = {
+  Dictionary: undefined;
+  WordEntry: { strongId: string };
+};

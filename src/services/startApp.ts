@@ -1,0 +1,22 @@
+import { loadAsync as loadFonts } from 'expo-font';
+
+import { FONT_ASSETS } from '../constants/fontAssets';
+import { prepareJournalDatabase } from '../database/prepareJournalDatabase';
+import type { AppServices } from '../device/AppServices';
+import { loadSettings } from '../stores/settingsStore';
+
+async function openJournal(services: AppServices): Promise<void> {
+  await loadSettings();
+  await prepareJournalDatabase(services.journalDatabase);
+}
+
+/** Does what the first screen needs. The bundled texts open on first use. */
+export async function startApp(services: AppServices): Promise<void> {
+  const fontLoading = loadFonts(FONT_ASSETS);
+  try {
+    await openJournal(services);
+  } finally {
+    // The failure screen needs the fonts too.
+    await fontLoading;
+  }
+}
