@@ -1,0 +1,8 @@
+import type { ReactElement } from 'react';
+
+import { Screen } from '../../components/Screen';
+import { TabHeader } from '../../components/TabHeader';
+
+export function TodayScreen(): ReactElement {
+  return <Screen header={<TabHeader title="Today" />}>{null}</Screen>;
+}
