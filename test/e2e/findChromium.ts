@@ -1,0 +1,15 @@
+import which from 'which';
+
+const COMMAND_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+
+export function findChromium(): string {
+  const executablePath =
+    process.env.CHROMIUM_PATH ??
+    COMMAND_NAMES.map((name) => which.sync(name, { nothrow: true })).find(Boolean);
+  if (!executablePath) {
+    throw new Error(
+      `Chromium not found: set CHROMIUM_PATH, or put one of ${COMMAND_NAMES.join(', ')} on PATH`,
+    );
+  }
+  return executablePath;
+}

@@ -1,0 +1,54 @@
+import 'react-native-gesture-handler/jestSetup';
+
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { notifyManager, timeoutManager } from '@tanstack/react-query';
+import { act, configure } from '@testing-library/react-native';
+
+import { resetStores } from './resetStores';
+
+// Each library's own mock of its native module.
+jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
+jest.mock('react-native-reanimated', () => jest.requireActual('react-native-reanimated/mock'));
+jest.mock('react-native-keyboard-controller', () =>
+  jest.requireActual('react-native-keyboard-controller/jest'),
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('@gorhom/bottom-sheet', () => ({
+  __esModule: true,
+  ...jest.requireActual('@gorhom/bottom-sheet/mock'),
+}));
+
+// The test renderer has no layout. The viewport fits 50 rows.
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
+  ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+  measureParentSize: () => ({ x: 0, y: 0, width: 400, height: 5000 }),
+  measureFirstChildLayout: () => ({ x: 0, y: 0, width: 400, height: 5000 }),
+  measureItemLayout: () => ({ x: 0, y: 0, width: 400, height: 100 }),
+}));
+
+jest.mock('zustand', () => {
+  const zustand = jest.requireActual('zustand');
+  const { registerStore } = jest.requireActual('./resetStores');
+  return { ...zustand, create: (initializer: unknown) => registerStore(zustand.create(initializer)) };
+});
+
+// A slow machine must not fail a test that would pass.
+configure({ asyncUtilTimeout: 20_000 });
+
+notifyManager.setNotifyFunction((notify) => act(notify));
+
+// The cache's garbage-collection timers must not keep Jest's process alive.
+timeoutManager.setTimeoutProvider({
+  setTimeout: (callback, delayMs) => setTimeout(callback, delayMs).unref(),
+  clearTimeout: (timer) => clearTimeout(timer as NodeJS.Timeout),
+  setInterval: (callback, delayMs) => setInterval(callback, delayMs).unref(),
+  clearInterval: (timer) => clearInterval(timer as NodeJS.Timeout),
+});
+
+beforeEach(async () => {
+  await AsyncStorage.clear();
+  resetStores();
+});
