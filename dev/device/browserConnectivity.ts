@@ -1,0 +1,11 @@
+import type { Connectivity } from '../../src/device/Connectivity';
+
+export const browserConnectivity: Connectivity = {
+  isOnline: async () => navigator.onLine,
+  subscribe(listener) {
+    const controller = new AbortController();
+    window.addEventListener('online', () => listener(true), { signal: controller.signal });
+    window.addEventListener('offline', () => listener(false), { signal: controller.signal });
+    return () => controller.abort();
+  },
+};
