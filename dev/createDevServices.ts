@@ -51,7 +51,7 @@ export function createDevServices(searchParams: URLSearchParams): AppServices {
   const parameters = urlParametersSchema.parse(Object.fromEntries(searchParams));
   const clock = new BrowserClock(parameters.now ?? null);
   const promptTracker = new SystemPromptTracker();
-  const apiBaseUrl = parameters.api ?? process.env.EXPO_PUBLIC_DEV_API_URL ?? 'none';
+  const apiBaseUrl = parameters.api ?? process.env.EXPO_PUBLIC_GROUP_API_URL ?? 'none';
 
   window.sheafDev = {
     ...openBrowserDatabases(),
