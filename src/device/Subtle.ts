@@ -20,6 +20,7 @@ export interface Subtle<Key = object> {
     key: Key,
     bitCount: number,
   ): Promise<ArrayBuffer>;
+  digest(algorithm: 'SHA-256', data: Bytes): Promise<ArrayBuffer>;
   encrypt(algorithm: AesGcmParams, key: Key, plaintext: Bytes): Promise<ArrayBuffer>;
   decrypt(algorithm: AesGcmParams, key: Key, ciphertext: Bytes): Promise<ArrayBuffer>;
 }
