@@ -1,5 +1,4 @@
-import { BUNDLED_PLANS, getBundledSchedule } from '../../domain/plans/bundledPlans';
-import { addCalendarDays } from '../../domain/dates/calendarDates';
+import { buildPlanDays, BUNDLED_PLANS } from '../../domain/plans/bundledPlans';
 import type { CalendarDate } from '../../models/dates';
 import type { BundledPlanKind, Plan, PlanDayKey, PlanReading, PlanSummary } from '../../models/Plan';
 import type { RepositoryContext } from '../RepositoryContext';
@@ -90,11 +89,7 @@ export function createPlanRepository({ database, clock }: RepositoryContext): Pl
           );
           return;
         }
-        const days = getBundledSchedule(kind).map((refs, dayIndex) => ({
-          date: addCalendarDays(startDate, dayIndex),
-          refs,
-          readAt: null,
-        }));
+        const days = buildPlanDays(kind, startDate);
         await savePlan(
           transaction,
           { id: kind, kind, title: BUNDLED_PLANS[kind].title, days },

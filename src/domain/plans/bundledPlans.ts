@@ -1,8 +1,10 @@
 import { BOOKS } from '../../data/books';
-import { STARTER_PLAN_DAYS } from '../../data/plans/starterPlanDays';
+import { STARTER_PLAN_DAYS, type StarterPlanDay } from '../../data/plans/starterPlanDays';
 import { YEARLY_CHAPTER_COUNTS } from '../../data/plans/yearlyChapterCounts';
-import type { BundledPlanKind } from '../../models/Plan';
+import type { CalendarDate } from '../../models/dates';
+import type { BundledPlanKind, PlanDay, PlanDayKey } from '../../models/Plan';
 import type { VerseRef } from '../../models/VerseRef';
+import { addCalendarDays } from '../dates/calendarDates';
 import { parseReferenceField } from '../references/parseReferenceField';
 import { createChapterRef } from '../references/verseRefs';
 
@@ -39,4 +41,24 @@ export function getBundledSchedule(kind: BundledPlanKind): VerseRef[][] {
     book.verseCounts.map((_, index) => createChapterRef({ book: book.number, chapter: index + 1 })),
   );
   return YEARLY_CHAPTER_COUNTS.map((chapterCount) => remainingChapters.splice(0, chapterCount));
+}
+
+export function isBundledPlanId(planId: string): planId is BundledPlanKind {
+  return planId === 'starter' || planId === 'yearly';
+}
+
+/** The title and introduction of a day. Only the starter plan has them. */
+export function findDayGuide({ planId, dayIndex }: PlanDayKey): StarterPlanDay | undefined {
+  return planId === 'starter' ? STARTER_PLAN_DAYS[dayIndex] : undefined;
+}
+
+/** The unread days of the plan, one per date from `startDate`. */
+export function buildPlanDays(kind: BundledPlanKind, startDate: CalendarDate): PlanDay[] {
+  return getBundledSchedule(kind).map((refs, index) => ({
+    index,
+    date: addCalendarDays(startDate, index),
+    refs,
+    readAt: null,
+    isCredited: false,
+  }));
 }

@@ -13,3 +13,9 @@ export function getResumeStartDate(days: readonly PlanDay[], currentDate: Calend
   if (!firstUnreadDay || firstUnreadDay.date === currentDate) return null;
   return addCalendarDays(currentDate, -firstUnreadDay.index);
 }
+
+/** The day dated `currentDate`, or the earliest unread day outside the plan's dates. Undefined once all are read. */
+export function findCurrentDay(days: readonly PlanDay[], currentDate: CalendarDate): PlanDay | undefined {
+  const firstUnreadDay = days.find((day) => day.readAt === null);
+  return firstUnreadDay && (days.find((day) => day.date === currentDate) ?? firstUnreadDay);
+}

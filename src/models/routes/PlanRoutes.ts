@@ -1,4 +1,8 @@
+import type { BundledPlanKind, PlanDayKey } from '../Plan';
+
 export type PlanRoutes = {
   Plans: undefined;
   PlanDetail: { planId: string };
+  PlanOptions: { kind: BundledPlanKind };
+  PlanReading: PlanDayKey;
 };
