@@ -1,3 +1,4 @@
 export type SearchRoutes = {
-  JournalSearch: { query?: string; theme?: string } | undefined;
+  /** Without `mode`, the query's wording decides between Search and Ask. */
+  JournalSearch: { query?: string; theme?: string; mode?: 'ask' } | undefined;
 };

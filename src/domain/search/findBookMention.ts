@@ -1,0 +1,31 @@
+import { BOOKS } from '../../data/books';
+import { findBook } from '../references/bookNames';
+
+interface BookMention {
+  book: number;
+  startIndex: number;
+  endIndex: number;
+}
+
+const BOOK_PATTERN = new RegExp(
+  `\\b((?:book|gospel|letter|epistle) of |(?:in|from|on|through) )?(${[...BOOKS.map(({ name }) => name), 'Psalm'].join('|')})\\b(?!['’])`,
+  'gi',
+);
+
+/** Book names that are ordinary words in lower case. */
+const COMMON_NOUNS = /^(?:job|acts|numbers|judges|mark|psalm|revelation)$/;
+
+/** Book names that no person or thing shares. */
+const DISTINCT_NAMES =
+  /^(?:\d.*|.*ians|genesis|exodus|leviticus|deuteronomy|psalms|proverbs|ecclesiastes|song.*|lamentations|romans|hebrews)$/i;
+
+/** The first book that `text` names without a chapter. "Daniel" is a book only after a word such as "in". */
+export function findBookMention(text: string): BookMention | null {
+  for (const match of text.matchAll(BOOK_PATTERN)) {
+    const [phrase, cue, name = ''] = match;
+    const isBook = DISTINCT_NAMES.test(name) || (cue && (/of $/i.test(cue) || !COMMON_NOUNS.test(name)));
+    const book = isBook ? findBook(name) : undefined;
+    if (book) return { book: book.number, startIndex: match.index, endIndex: match.index + phrase.length };
+  }
+  return null;
+}
