@@ -1,11 +1,12 @@
 import { useState, type ReactElement } from 'react';
 
-import { addThemes, MAX_THEME_LENGTH } from '../domain/notes/addThemes';
-import { toNameKey } from '../domain/text/normalizeText';
+import { getDistinctNames, toNameKey } from '../domain/text/normalizeText';
 import { Chip } from './Chip';
 import { ChipRow } from './ChipRow';
 import { Stack } from './Stack';
 import { TextField } from './TextField';
+
+const MAX_THEME_LENGTH = 60;
 
 interface ThemesFieldProps {
   initialThemes: string[];
@@ -26,12 +27,12 @@ export function ThemesField({ initialThemes, suggestions, onChange }: ThemesFiel
   function updateField(nextThemes: string[], nextTypedText: string): void {
     setThemes(nextThemes);
     setTypedText(nextTypedText);
-    onChange(addThemes(nextThemes, [nextTypedText]));
+    onChange(getDistinctNames([...nextThemes, nextTypedText]));
   }
 
   function changeTypedText(text: string): void {
     const parts = text.split(',');
-    updateField(addThemes(themes, parts.slice(0, -1)), parts.at(-1)?.trimStart() ?? '');
+    updateField(getDistinctNames([...themes, ...parts.slice(0, -1)]), parts.at(-1)?.trimStart() ?? '');
   }
 
   return (
@@ -44,7 +45,7 @@ export function ThemesField({ initialThemes, suggestions, onChange }: ThemesFiel
         returnKeyType="done"
         submitBehavior="submit"
         onChangeText={changeTypedText}
-        onSubmitEditing={() => updateField(addThemes(themes, [typedText]), '')}
+        onSubmitEditing={() => updateField(getDistinctNames([...themes, typedText]), '')}
       />
       {themes.length > 0 && (
         <ChipRow isWrapping>
@@ -73,7 +74,7 @@ export function ThemesField({ initialThemes, suggestions, onChange }: ThemesFiel
               label={theme}
               accessibilityLabel={`Add theme ${theme}`}
               icon="plus"
-              onPress={() => updateField(addThemes(themes, [theme]), '')}
+              onPress={() => updateField(getDistinctNames([...themes, theme]), '')}
             />
           ))}
         </ChipRow>

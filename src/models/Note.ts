@@ -33,3 +33,21 @@ export interface NoteSummary extends Pick<Note, 'id' | 'kind' | 'title' | 'speak
   passages: VerseRef[];
   hasDraft: boolean;
 }
+
+/** What the editor opens. Both are null for a new note. */
+export interface EditableNote {
+  savedContent: NoteContent | null;
+  draftContent: NoteContent | null;
+}
+
+/** Values from the latest notes, most recent first, offered in the editor. */
+export interface RecentNoteValues {
+  speakers: string[];
+  churches: string[];
+  themes: string[];
+  passages: string[];
+}
+
+export interface TrashedNote extends Pick<Note, 'id' | 'title' | 'passages'> {
+  deletedAt: Timestamp;
+}

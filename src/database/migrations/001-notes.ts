@@ -15,6 +15,7 @@ export const notesMigration: Migration = {
       title TEXT NOT NULL,
       created_at TEXT NOT NULL
     ) STRICT;
+    CREATE INDEX series_by_creation ON series (created_at, id);
 
     -- refs, passages and themes are JSON arrays. body is last so that list queries skip its overflow pages.
     CREATE TABLE notes (
@@ -66,8 +67,16 @@ export const notesMigration: Migration = {
     -- note_id has no foreign key: the draft of a new note precedes its row in notes.
     CREATE TABLE note_drafts (
       note_id TEXT PRIMARY KEY,
+      date TEXT NOT NULL,
+      folder_id TEXT REFERENCES folders (id) ON DELETE SET NULL,
+      created_at TEXT NOT NULL,
       updated_at TEXT NOT NULL,
       content TEXT NOT NULL
     ) STRICT;
+    CREATE INDEX note_drafts_by_date ON note_drafts (date, created_at, note_id);
+
+    CREATE TRIGGER notes_delete_draft AFTER DELETE ON notes BEGIN
+      DELETE FROM note_drafts WHERE note_id = old.id;
+    END;
   `,
 };

@@ -11,3 +11,13 @@ export function splitWords(text: string): string[] {
     .toLowerCase();
   return foldedText.match(/[\p{L}\p{N}\p{M}]+/gu) ?? [];
 }
+
+/** The trimmed, non-blank `names`, without those that repeat an earlier one in any letter case. */
+export function getDistinctNames(names: readonly string[]): string[] {
+  const namesByKey = new Map<string, string>();
+  for (const name of names) {
+    const key = toNameKey(name);
+    if (key !== '' && !namesByKey.has(key)) namesByKey.set(key, name.trim());
+  }
+  return [...namesByKey.values()];
+}

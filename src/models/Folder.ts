@@ -1,0 +1,7 @@
+import type { Timestamp } from './dates';
+
+export interface Folder {
+  id: string;
+  name: string;
+  createdAt: Timestamp;
+}
