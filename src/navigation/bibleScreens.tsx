@@ -1,3 +1,13 @@
+import { BibleSearchScreen } from '../screens/bible/BibleSearchScreen';
+import { HighlightListScreen } from '../screens/bible/HighlightListScreen';
+import { ReaderScreen } from '../screens/bible/ReaderScreen';
 import { RootStack } from './RootStack';
 
-export const bibleScreens = <RootStack.Group>{null}</RootStack.Group>;
+export const bibleScreens = (
+  <RootStack.Group>
+    {/* A full-screen back gesture, the default from iOS 26, would take the swipe to the previous chapter. */}
+    <RootStack.Screen name="Reader" component={ReaderScreen} options={{ fullScreenGestureEnabled: false }} />
+    <RootStack.Screen name="BibleSearch" component={BibleSearchScreen} />
+    <RootStack.Screen name="Highlights" component={HighlightListScreen} />
+  </RootStack.Group>
+);

@@ -1,8 +1,10 @@
 import type { ReactElement } from 'react';
 
-import { Screen } from '../../components/Screen';
-import { TabHeader } from '../../components/TabHeader';
+import { BibleReader } from '../../components/bible/BibleReader';
+import { useReaderHistory } from '../../hooks/useReaderHistory';
+import { BibleToolbar } from './BibleToolbar';
 
 export function BibleTabScreen(): ReactElement {
-  return <Screen header={<TabHeader title="Bible" />}>{null}</Screen>;
+  const { savePosition } = useReaderHistory();
+  return <BibleReader leading="none" toolbar={<BibleToolbar />} onPositionChange={savePosition} />;
 }

@@ -1,0 +1,28 @@
+import type { ReactElement } from 'react';
+
+import { findQueryMatches } from '../../domain/bible/findQueryMatches';
+import type { QueryClause } from '../../domain/bible/parseBibleQuery';
+import { formatReferences } from '../../domain/references/formatReferences';
+import { createVerseRef } from '../../domain/references/verseRefs';
+import { joinCaption } from '../../domain/text/formatText';
+import type { BibleSearchResult } from '../../models/BibleVerse';
+import type { VerseRef } from '../../models/VerseRef';
+import { VerseResultCard } from './VerseResultCard';
+
+interface BibleSearchResultCardProps {
+  result: BibleSearchResult;
+  clauses: QueryClause[];
+  onOpen(refs: VerseRef[]): void;
+}
+
+/** Marks the matches as it renders, so that a search tokenises only the visible results. */
+export function BibleSearchResultCard({ result, clauses, onOpen }: BibleSearchResultCardProps): ReactElement {
+  const refs = [createVerseRef(result, result.verse)];
+  return (
+    <VerseResultCard
+      label={joinCaption(formatReferences(refs), result.version)}
+      content={{ ...result, spans: findQueryMatches(result, clauses) }}
+      onPress={() => onOpen(refs)}
+    />
+  );
+}

@@ -1,0 +1,55 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { HIGHLIGHT_SWATCHES } from '../../constants/colors';
+import { RADIUS, SIZES } from '../../constants/dimensions';
+import { useAppTheme } from '../../hooks/useAppTheme';
+import { HIGHLIGHT_COLORS, type HighlightColor } from '../../models/Highlight';
+import { AppPressable } from '../AppPressable';
+import { IconButton } from '../IconButton';
+import { Row } from '../Stack';
+
+interface HighlightPaletteProps {
+  /** The colour that every selected verse has. */
+  currentColor: HighlightColor | undefined;
+  canClear: boolean;
+  onSelect(color: HighlightColor): void;
+  onClear(): void;
+}
+
+export function HighlightPalette({
+  currentColor,
+  canClear,
+  onSelect,
+  onClear,
+}: HighlightPaletteProps): ReactElement {
+  const { colors } = useAppTheme();
+  return (
+    <Row gap="none" style={styles.row}>
+      {HIGHLIGHT_COLORS.map((color) => (
+        <AppPressable
+          key={color}
+          aria-label={color === currentColor ? `Highlight ${color}, current colour` : `Highlight ${color}`}
+          onPress={() => onSelect(color)}
+          style={[
+            styles.swatch,
+            { backgroundColor: HIGHLIGHT_SWATCHES[color] },
+            color === currentColor && { borderWidth: SIZES.accentBar, borderColor: colors.text },
+          ]}
+        />
+      ))}
+      <IconButton
+        icon="slash"
+        label="Clear highlight"
+        background="surfaceVariant"
+        isDisabled={!canClear}
+        onPress={onClear}
+      />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { justifyContent: 'space-between' },
+  swatch: { width: SIZES.touchTarget, height: SIZES.touchTarget, borderRadius: RADIUS.button },
+});

@@ -1,0 +1,71 @@
+import {
+  useInfiniteQuery,
+  useQuery,
+  type UseInfiniteQueryResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+
+import {
+  createScriptureRepository,
+  SEARCH_PAGE_SIZE,
+  type BibleSearch,
+  type ScriptureRepository,
+} from '../database/bible/ScriptureRepository';
+import { createPassage } from '../domain/bible/createPassage';
+import type { BibleSearchResult, BibleVerse, Passage } from '../models/BibleVerse';
+import type { BibleVersion } from '../models/BibleVersion';
+import type { VerseRef } from '../models/VerseRef';
+import { useSettingsStore } from '../stores/settingsStore';
+import { useServices } from './useServices';
+
+interface BibleSearchResults {
+  matchCount: number;
+  results: BibleSearchResult[];
+}
+
+export function useScriptureRepository(): ScriptureRepository {
+  return createScriptureRepository(useServices().scriptureDatabase);
+}
+
+export function useBibleVersion(): BibleVersion {
+  return useSettingsStore((settings) => settings.bibleVersion);
+}
+
+/** The verses of `ref` in the chosen version. */
+export function useVerses(ref: VerseRef): UseQueryResult<BibleVerse[]> {
+  const repository = useScriptureRepository();
+  const version = useBibleVersion();
+  return useQuery({
+    queryKey: ['verses', version, ref],
+    queryFn: () => repository.getVerses(version, [ref]),
+  });
+}
+
+/** The text of `refs` in the chosen version, as one paragraph with its label. Disabled while `refs` is empty. */
+export function usePassage(refs: readonly VerseRef[]): UseQueryResult<Passage> {
+  const repository = useScriptureRepository();
+  const version = useBibleVersion();
+  return useQuery({
+    queryKey: ['passage', version, refs],
+    queryFn: async () => createPassage(version, refs, await repository.getVerses(version, refs)),
+    enabled: refs.length > 0,
+  });
+}
+
+export function useBibleSearch(search: BibleSearch): UseInfiniteQueryResult<BibleSearchResults> {
+  const repository = useScriptureRepository();
+  return useInfiniteQuery({
+    queryKey: ['bibleSearch', search],
+    initialPageParam: null as BibleSearchResult | null,
+    queryFn: async ({ pageParam: previousResult }): Promise<BibleSearchResults> => ({
+      // Only the first page's count is read.
+      matchCount: previousResult ? 0 : await repository.countMatches(search),
+      results: await repository.searchVerses(search, previousResult ?? undefined),
+    }),
+    getNextPageParam: ({ results }) => results[SEARCH_PAGE_SIZE - 1],
+    select: ({ pages }) => ({
+      matchCount: pages[0]?.matchCount ?? 0,
+      results: pages.flatMap((page) => page.results),
+    }),
+  });
+}
