@@ -14,4 +14,6 @@ buildSync({
   target: 'node20',
   logLevel: 'info',
 });
-cpSync(path.join(sourceDirectory, 'migrations'), path.join(outputDirectory, 'migrations'), { recursive: true });
+cpSync(path.join(sourceDirectory, 'migrations'), path.join(outputDirectory, 'migrations'), {
+  recursive: true,
+});

@@ -6,7 +6,10 @@ import { promisify } from 'node:util';
 
 import { Client } from 'pg';
 
-import { createPostgresTestDatabase, type PostgresTestDatabase } from '../test/groupApi/createPostgresTestDatabase';
+import {
+  createPostgresTestDatabase,
+  type PostgresTestDatabase,
+} from '../test/groupApi/createPostgresTestDatabase';
 import { startServerProcess, type ServerProcess } from '../test/groupApi/startServerProcess';
 import { TestCaller } from '../test/groupApi/TestCaller';
 import { waitUntil } from '../test/waitUntil';
@@ -15,7 +18,9 @@ let outputDirectory: string;
 let database: PostgresTestDatabase;
 let servers: ServerProcess[];
 
-async function startBundle(env: Record<string, string> = { DATABASE_URL: database.url }): Promise<ServerProcess> {
+async function startBundle(
+  env: Record<string, string> = { DATABASE_URL: database.url },
+): Promise<ServerProcess> {
   const server = await startServerProcess({ env, args: ['main.cjs'], workingDirectory: outputDirectory });
   servers.push(server);
   return server;

@@ -14,7 +14,11 @@ const KEEP_ALIVE_TIMEOUT_MS = 65_000;
 const IDLE_CHECK_INTERVAL_MS = 50;
 const SHUTDOWN_TIMEOUT_MS = 10_000;
 
-export async function startHttpServer(app: RequestListener, port: number, host?: string): Promise<HttpServer> {
+export async function startHttpServer(
+  app: RequestListener,
+  port: number,
+  host?: string,
+): Promise<HttpServer> {
   const server = createServer({ keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS }, app).listen(port, host);
   await once(server, 'listening');
 

@@ -6,7 +6,8 @@ const TIMEOUT_MS = 30_000;
 export async function waitUntil(isSatisfied: () => boolean | Promise<boolean>): Promise<void> {
   const deadline = performance.now() + TIMEOUT_MS;
   while (!(await isSatisfied())) {
-    if (performance.now() > deadline) throw new Error(`Condition unmet after ${TIMEOUT_MS} ms: ${isSatisfied}`);
+    if (performance.now() > deadline)
+      throw new Error(`Condition unmet after ${TIMEOUT_MS} ms: ${isSatisfied}`);
     await setTimeout(POLL_INTERVAL_MS);
   }
 }

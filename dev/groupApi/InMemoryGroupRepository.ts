@@ -20,7 +20,14 @@ export class InMemoryGroupRepository implements GroupRepository {
     return this.writeMutex.runExclusive(async () => {
       if (this.groups.has(code) || (idempotencyHash && (await this.findCode(idempotencyHash)))) return false;
       const { updatedAt } = plan;
-      this.groups.set(code, { idempotencyHash, updatedAt, plan, members: [creator], progress: [], posts: [] });
+      this.groups.set(code, {
+        idempotencyHash,
+        updatedAt,
+        plan,
+        members: [creator],
+        progress: [],
+        posts: [],
+      });
       return true;
     });
   }

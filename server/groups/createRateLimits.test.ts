@@ -1,7 +1,10 @@
 import { describeContract } from '../../test/groupApi/describeContract';
 import { buildCreateGroupRequest, buildPostRequest, type TestResponse } from '../../test/groupApi/TestCaller';
 
-async function collectStatuses(requestCount: number, send: () => Promise<TestResponse>): Promise<Set<number>> {
+async function collectStatuses(
+  requestCount: number,
+  send: () => Promise<TestResponse>,
+): Promise<Set<number>> {
   const responses = await Promise.all(Array.from({ length: requestCount }, send));
   return new Set(responses.map(({ status }) => status));
 }
@@ -18,14 +21,18 @@ describeContract('rate limits', (fixture) => {
 
   test('answers 429 to a join with a real code after 20 unknown codes', async () => {
     await collectStatuses(20, sendUnknownCode);
-    const response = await fixture.nonMember.send('POST', `${fixture.groupPath}/join`, { displayName: 'Joy' });
+    const response = await fixture.nonMember.send('POST', `${fixture.groupPath}/join`, {
+      displayName: 'Joy',
+    });
     expect(response.status).toBe(429);
   });
 
   test('serves a member at an address that reached the unknown-code limit', async () => {
     await collectStatuses(21, sendUnknownCode);
     fixture.member.address = fixture.nonMember.address;
-    expect((await fixture.member.send('POST', `${fixture.groupPath}/join`, { displayName: 'Tom' })).status).toBe(200);
+    expect(
+      (await fixture.member.send('POST', `${fixture.groupPath}/join`, { displayName: 'Tom' })).status,
+    ).toBe(200);
   });
 
   test('counts the addresses of one IPv6 /64 together', async () => {

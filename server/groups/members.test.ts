@@ -10,7 +10,10 @@ describeContract('members', (fixture) => {
     const { member, code } = fixture;
     const [creatorEntry, memberEntry] = (await member.getSnapshot(code)).members;
     await member.joinGroup(code, 'Tom');
-    expect((await member.getSnapshot(code)).members).toEqual([creatorEntry, { ...memberEntry, displayName: 'Tom' }]);
+    expect((await member.getSnapshot(code)).members).toEqual([
+      creatorEntry,
+      { ...memberEntry, displayName: 'Tom' },
+    ]);
   });
 
   test('gives one device a different memberId in each group', async () => {
@@ -61,7 +64,9 @@ describeContract('members', (fixture) => {
   });
 
   test('answers 404 to the removal of an unknown member', async () => {
-    expect((await fixture.creator.send('DELETE', `${fixture.groupPath}/members/${randomUUID()}`)).status).toBe(404);
+    expect(
+      (await fixture.creator.send('DELETE', `${fixture.groupPath}/members/${randomUUID()}`)).status,
+    ).toBe(404);
   });
 
   test('makes the longest-standing member creator when the creator leaves', async () => {
@@ -83,7 +88,11 @@ describeContract('members', (fixture) => {
 
   test('admits exactly one of several concurrent joins to a group one short of the limit', async () => {
     const joinAsNewCaller = async (): Promise<number> =>
-      (await new TestCaller(fixture.server.url).send('POST', `${fixture.groupPath}/join`, { displayName: 'A' })).status;
+      (
+        await new TestCaller(fixture.server.url).send('POST', `${fixture.groupPath}/join`, {
+          displayName: 'A',
+        })
+      ).status;
     for (let memberCount = 2; memberCount < MAX_MEMBER_COUNT - 1; memberCount += 1) await joinAsNewCaller();
     const statuses = await Promise.all(Array.from({ length: 4 }, joinAsNewCaller));
     expect(statuses.sort()).toEqual([200, 409, 409, 409]);
@@ -93,7 +102,10 @@ describeContract('members', (fixture) => {
     const { creator, member, nonMember, code, groupPath } = fixture;
     await creator.addPost(code);
     await creator.send('PUT', `${groupPath}/progress/0`);
-    const responses = [await member.send('GET', groupPath), await member.send('GET', `${groupPath}/days/0/posts`)];
+    const responses = [
+      await member.send('GET', groupPath),
+      await member.send('GET', `${groupPath}/days/0/posts`),
+    ];
     const readableText = JSON.stringify(responses.map(({ body, headers }) => [body, [...headers]]));
     expect(readableText).not.toContain(creator.userId);
     expect(readableText).not.toContain(hashText(creator.userId));

@@ -6,13 +6,22 @@ describeContract('plans', (fixture) => {
 
   test('creates a group with a six-character code from the allowed alphabet', async () => {
     const response = await fixture.creator.send('POST', '/groups', buildCreateGroupRequest());
-    expect(response).toMatchObject({ status: 201, body: { code: expect.stringMatching(/^[A-HJ-NP-Z2-9]{6}$/) } });
+    expect(response).toMatchObject({
+      status: 201,
+      body: { code: expect.stringMatching(/^[A-HJ-NP-Z2-9]{6}$/) },
+    });
   });
 
   test('returns the plan with the first date as startDate', async () => {
     const { code, creatorId, member } = fixture;
     const { title, days } = buildCreateGroupRequest();
-    expect((await member.getSnapshot(code)).plan).toEqual({ code, title, startDate: '2027-01-11', creatorId, days });
+    expect((await member.getSnapshot(code)).plan).toEqual({
+      code,
+      title,
+      startDate: '2027-01-11',
+      creatorId,
+      days,
+    });
   });
 
   test('accepts a code in lower case', async () => {
@@ -21,9 +30,13 @@ describeContract('plans', (fixture) => {
 
   test('returns one code for concurrent requests with the same caller and key', async () => {
     const responses = await Promise.all(
-      Array.from({ length: 5 }, () => fixture.creator.send('POST', '/groups', buildCreateGroupRequest(), keyHeader)),
+      Array.from({ length: 5 }, () =>
+        fixture.creator.send('POST', '/groups', buildCreateGroupRequest(), keyHeader),
+      ),
     );
-    expect(responses.map(({ status, body }) => [status, body])).toEqual(Array(5).fill([201, responses[0]?.body]));
+    expect(responses.map(({ status, body }) => [status, body])).toEqual(
+      Array(5).fill([201, responses[0]?.body]),
+    );
   });
 
   test('returns another code for the same key from another caller', async () => {
@@ -38,12 +51,18 @@ describeContract('plans', (fixture) => {
     const dates = ['2027-02-01', '2027-02-01', '2027-03-01'];
     expect((await creator.send('PATCH', groupPath, { title: ' Lent ', dates })).status).toBe(204);
     const { plan } = await member.getSnapshot(code);
-    expect(plan).toMatchObject({ title: 'Lent', startDate: '2027-02-01', days: dates.map((date) => ({ date })) });
+    expect(plan).toMatchObject({
+      title: 'Lent',
+      startDate: '2027-02-01',
+      days: dates.map((date) => ({ date })),
+    });
   });
 
   test('keeps the days when only the title is edited', async () => {
     await fixture.creator.send('PATCH', fixture.groupPath, { title: 'Lent' });
-    expect((await fixture.member.getSnapshot(fixture.code)).plan?.days).toEqual(buildCreateGroupRequest().days);
+    expect((await fixture.member.getSnapshot(fixture.code)).plan?.days).toEqual(
+      buildCreateGroupRequest().days,
+    );
   });
 
   test('rejects an edit by another member and changes nothing', async () => {

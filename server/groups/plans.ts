@@ -49,7 +49,10 @@ export function editPlan(
   return writeAsMember(context, membership, async ({ transaction, group, writeTime }) => {
     assertCreator(group);
     if (dates && dates.length !== group.dayCount) {
-      throw new ApiError('invalid_request', `dates: has ${dates.length} items, plan has ${group.dayCount} days`);
+      throw new ApiError(
+        'invalid_request',
+        `dates: has ${dates.length} items, plan has ${group.dayCount} days`,
+      );
     }
     const plan = await transaction.getPlan();
     await transaction.savePlan({

@@ -32,7 +32,9 @@ describeContract('posts', (fixture) => {
 
   test('stores one post for concurrent requests with the same id', async () => {
     const request = buildPostRequest();
-    const responses = await Promise.all([1, 2, 3].map(() => fixture.member.send('POST', getPostsPath(), request)));
+    const responses = await Promise.all(
+      [1, 2, 3].map(() => fixture.member.send('POST', getPostsPath(), request)),
+    );
     const { posts } = await fixture.member.getSnapshot(fixture.code);
     expect(responses.map(({ status }) => status).sort()).toEqual([200, 200, 201]);
     expect(responses.map(({ body }) => [body])).toEqual([posts, posts, posts]);

@@ -5,11 +5,24 @@ import { assertCreator, assertDayExists, writeAsMember, type Membership } from '
 import type { GroupContext } from './GroupContext';
 import type { PostRecord } from './records';
 
-export function toPost({ id, dayIndex, memberId, parentId, kind, text, createdAt, removed }: PostRecord): Post {
+export function toPost({
+  id,
+  dayIndex,
+  memberId,
+  parentId,
+  kind,
+  text,
+  createdAt,
+  removed,
+}: PostRecord): Post {
   return { id, dayIndex, memberId, parentId, kind, text, createdAt: createdAt.toISOString(), removed };
 }
 
-export async function listPosts(context: GroupContext, membership: Membership, dayIndex: number): Promise<Post[]> {
+export async function listPosts(
+  context: GroupContext,
+  membership: Membership,
+  dayIndex: number,
+): Promise<Post[]> {
   assertDayExists(membership, dayIndex);
   return (await context.repository.listPosts(membership.code, dayIndex)).map(toPost);
 }

@@ -4,7 +4,13 @@ describeContract('polling', (fixture) => {
   test('returns the same cursor and no records when nothing changed', async () => {
     const { member, memberId, code } = fixture;
     const { cursor } = await member.getSnapshot(code);
-    expect(await member.getSnapshot(code, cursor)).toEqual({ cursor, memberId, members: [], progress: [], posts: [] });
+    expect(await member.getSnapshot(code, cursor)).toEqual({
+      cursor,
+      memberId,
+      members: [],
+      progress: [],
+      posts: [],
+    });
   });
 
   test('returns only the records that changed after the cursor', async () => {
@@ -46,6 +52,8 @@ describeContract('polling', (fixture) => {
   });
 
   test('forbids caching of a snapshot', async () => {
-    expect((await fixture.member.send('GET', fixture.groupPath)).headers.get('Cache-Control')).toBe('no-store');
+    expect((await fixture.member.send('GET', fixture.groupPath)).headers.get('Cache-Control')).toBe(
+      'no-store',
+    );
   });
 });

@@ -9,14 +9,22 @@ const ref = { book: 41, chapter: 1, verseStart: 2 };
 const day = { date: '2027-01-11', refs: [ref] };
 
 function expectInvalidField(fieldName: string): object {
-  return { status: 400, error: { code: 'invalid_request', message: expect.stringContaining(`${fieldName}:`) } };
+  return {
+    status: 400,
+    error: { code: 'invalid_request', message: expect.stringContaining(`${fieldName}:`) },
+  };
 }
 
 describeContract('validation', (fixture) => {
-  test.each(['', 'a'.repeat(15), 'a'.repeat(129), 'sixteen or more!'])('rejects X-User-Id %j', async (userId) => {
-    fixture.member.userId = userId;
-    expect(await fixture.member.send('GET', fixture.groupPath)).toMatchObject(expectInvalidField('X-User-Id'));
-  });
+  test.each(['', 'a'.repeat(15), 'a'.repeat(129), 'sixteen or more!'])(
+    'rejects X-User-Id %j',
+    async (userId) => {
+      fixture.member.userId = userId;
+      expect(await fixture.member.send('GET', fixture.groupPath)).toMatchObject(
+        expectInvalidField('X-User-Id'),
+      );
+    },
+  );
 
   test.each([
     ['title', 'is blank', { title: ' \n' }],
@@ -30,7 +38,11 @@ describeContract('validation', (fixture) => {
     ['days[0].date', 'is not in the calendar', { days: [{ ...day, date: '2027-02-29' }] }],
     ['days[0].refs', 'has 31 items', { days: [{ ...day, refs: Array(31).fill(ref) }] }],
     ['days[0].refs[0].book', 'is 67', { days: [{ ...day, refs: [{ ...ref, book: 67 }] }] }],
-    ['days[0].refs[0].verseEnd', 'precedes verseStart', { days: [{ ...day, refs: [{ ...ref, verseEnd: 1 }] }] }],
+    [
+      'days[0].refs[0].verseEnd',
+      'precedes verseStart',
+      { days: [{ ...day, refs: [{ ...ref, verseEnd: 1 }] }] },
+    ],
   ])('rejects a group whose %s %s', async (fieldName, _description, overrides) => {
     const response = await fixture.creator.send('POST', '/groups', buildCreateGroupRequest(overrides));
     expect(response).toMatchObject(expectInvalidField(fieldName));
@@ -38,8 +50,14 @@ describeContract('validation', (fixture) => {
 
   test('accepts every field at its limit, counted in code points', async () => {
     const days = [{ ...day, refs: Array(30).fill(ref) }, ...Array(399).fill(day)];
-    const code = await fixture.creator.createGroup({ title: '🙏'.repeat(80), displayName: '🙏'.repeat(30), days });
-    expect((await fixture.creator.addPost(code, { text: '🙏'.repeat(1000) }, 399)).text).toBe('🙏'.repeat(1000));
+    const code = await fixture.creator.createGroup({
+      title: '🙏'.repeat(80),
+      displayName: '🙏'.repeat(30),
+      days,
+    });
+    expect((await fixture.creator.addPost(code, { text: '🙏'.repeat(1000) }, 399)).text).toBe(
+      '🙏'.repeat(1000),
+    );
   });
 
   test.each([
@@ -73,7 +91,16 @@ describeContract('validation', (fixture) => {
   });
 
   test('answers no arbitrary field or path parameter with a 5xx', async () => {
-    const fieldName = fc.constantFrom('title', 'displayName', 'days', 'dates', 'id', 'kind', 'text', 'parentId');
+    const fieldName = fc.constantFrom(
+      'title',
+      'displayName',
+      'days',
+      'dates',
+      'id',
+      'kind',
+      'text',
+      'parentId',
+    );
     const fieldValue = fc.oneof(fc.jsonValue(), fc.string({ unit: 'binary' }));
     const parameterValue = fc.string({ unit: 'binary', minLength: 1 }).map(encodeURIComponent);
     await fc.assert(
@@ -82,11 +109,15 @@ describeContract('validation', (fixture) => {
         const caller = Object.assign(new TestCaller(fixture.server.url), { userId: fixture.creator.userId });
         const body = { ...buildCreateGroupRequest(), ...buildPostRequest(), [name]: value };
         const responses = await Promise.all([
-          ...['/groups', `${groupPath}/join`, `${groupPath}/days/0/posts`].map((path) => caller.send('POST', path, body)),
+          ...['/groups', `${groupPath}/join`, `${groupPath}/days/0/posts`].map((path) =>
+            caller.send('POST', path, body),
+          ),
           caller.send('PATCH', groupPath, body),
           caller.send('GET', `/groups/${parameter}`),
           caller.send('GET', `${groupPath}?since=${parameter}`),
-          ...['progress', 'posts', 'members'].map((path) => caller.send('DELETE', `${groupPath}/${path}/${parameter}`)),
+          ...['progress', 'posts', 'members'].map((path) =>
+            caller.send('DELETE', `${groupPath}/${path}/${parameter}`),
+          ),
         ]);
         expect(responses.filter(({ status }) => status >= 500)).toEqual([]);
       }),
@@ -100,7 +131,15 @@ describeContract('validation', (fixture) => {
     await member.send('POST', `${groupPath}/days/0/posts`, '{"text": confidential');
     const logText = server.logLines.join('');
     expect(logText).toContain('"route":"/groups/:code/days/:day/posts","statusCode":201');
-    const secrets = [member.userId, hashText(member.userId), member.address, memberId, code, 'Tomas', 'confidential'];
+    const secrets = [
+      member.userId,
+      hashText(member.userId),
+      member.address,
+      memberId,
+      code,
+      'Tomas',
+      'confidential',
+    ];
     expect(secrets.filter((secret) => logText.includes(secret))).toEqual([]);
   });
 });

@@ -3,7 +3,13 @@ import type { QueryResultRow } from 'pg';
 import type { GroupTransaction } from '../groups/GroupRepository';
 import type { PlanRecord } from '../groups/records';
 import type { RunQuery } from './createPostgresDatabase';
-import { SELECT_ACCESS, SELECT_MEMBERS, SELECT_PLANS, SELECT_POSTS, SELECT_PROGRESS } from './selectStatements';
+import {
+  SELECT_ACCESS,
+  SELECT_MEMBERS,
+  SELECT_PLANS,
+  SELECT_POSTS,
+  SELECT_PROGRESS,
+} from './selectStatements';
 
 export function createGroupTransaction(runQuery: RunQuery, code: string): GroupTransaction {
   async function findRow<Row extends QueryResultRow>(...query: Parameters<RunQuery>): Promise<Row | null> {
@@ -38,9 +44,11 @@ export function createGroupTransaction(runQuery: RunQuery, code: string): GroupT
       findRow('findMember', `${SELECT_MEMBERS} WHERE code = $1 AND member_id = $2`, [code, memberId]),
 
     listActiveMembers: () =>
-      runQuery('listActiveMembers', `${SELECT_MEMBERS} WHERE code = $1 AND status = 'active' ORDER BY joined_at`, [
-        code,
-      ]),
+      runQuery(
+        'listActiveMembers',
+        `${SELECT_MEMBERS} WHERE code = $1 AND status = 'active' ORDER BY joined_at`,
+        [code],
+      ),
 
     async saveMember({ memberId, userHash, displayName, status, joinedAt, updatedAt }) {
       await runQuery(

@@ -2,7 +2,13 @@ import type { GroupRepository } from '../groups/GroupRepository';
 import type { GroupAccess, GroupChanges, PlanRecord } from '../groups/records';
 import { createGroupTransaction } from './createGroupTransaction';
 import type { PostgresDatabase, RunQuery } from './createPostgresDatabase';
-import { SELECT_ACCESS, SELECT_MEMBERS, SELECT_PLANS, SELECT_POSTS, SELECT_PROGRESS } from './selectStatements';
+import {
+  SELECT_ACCESS,
+  SELECT_MEMBERS,
+  SELECT_PLANS,
+  SELECT_POSTS,
+  SELECT_PROGRESS,
+} from './selectStatements';
 
 const CHANGED_ROWS = 'WHERE code = $1 AND updated_at > $2';
 
@@ -22,7 +28,11 @@ async function readChanges(runQuery: RunQuery, code: string, since: Date): Promi
   return {
     updatedAt: group.updatedAt,
     plan,
-    members: await runQuery('listChangedMembers', `${SELECT_MEMBERS} ${CHANGED_ROWS} ORDER BY joined_at`, values),
+    members: await runQuery(
+      'listChangedMembers',
+      `${SELECT_MEMBERS} ${CHANGED_ROWS} ORDER BY joined_at`,
+      values,
+    ),
     progress: await runQuery('listChangedProgress', `${SELECT_PROGRESS} ${CHANGED_ROWS}`, values),
     posts: await runQuery('listChangedPosts', `${SELECT_POSTS} ${CHANGED_ROWS} ORDER BY created_at`, values),
   };
@@ -67,10 +77,11 @@ export function createPostgresGroupRepository(database: PostgresDatabase): Group
       database.runTransaction('REPEATABLE READ READ ONLY', (runQuery) => readChanges(runQuery, code, since)),
 
     listPosts: (code, dayIndex) =>
-      database.runQuery('listPosts', `${SELECT_POSTS} WHERE code = $1 AND day_index = $2 ORDER BY created_at`, [
-        code,
-        dayIndex,
-      ]),
+      database.runQuery(
+        'listPosts',
+        `${SELECT_POSTS} WHERE code = $1 AND day_index = $2 ORDER BY created_at`,
+        [code, dayIndex],
+      ),
 
     lockGroup: (code, task) =>
       database.runTransaction('READ COMMITTED', async (runQuery) => {

@@ -1,6 +1,9 @@
 import { Client } from 'pg';
 
-import { createPostgresTestDatabase, type PostgresTestDatabase } from '../../test/groupApi/createPostgresTestDatabase';
+import {
+  createPostgresTestDatabase,
+  type PostgresTestDatabase,
+} from '../../test/groupApi/createPostgresTestDatabase';
 import { startTestServer, type TestServer } from '../../test/groupApi/startTestServer';
 import { buildPostRequest, TestCaller } from '../../test/groupApi/TestCaller';
 import { waitUntil } from '../../test/waitUntil';
@@ -36,7 +39,8 @@ test('stores the SHA-256 of an identity and not the identity', async () => {
 });
 
 test('shares rate limits between instances', async () => {
-  for (let requestCount = 0; requestCount < 20; requestCount += 1) await creator.send('GET', '/groups/ZZZZZZ');
+  for (let requestCount = 0; requestCount < 20; requestCount += 1)
+    await creator.send('GET', '/groups/ZZZZZZ');
   creator.serverUrl = secondServer.url;
   expect((await creator.send('GET', '/groups/ZZZZZZ')).status).toBe(429);
 });
@@ -78,7 +82,9 @@ test('answers 503 to a write whose session ends inside its transaction, and acce
 });
 
 test('logs a constraint violation without the failing row', async () => {
-  await database.runQuery("ALTER TABLE group_posts ADD CONSTRAINT injected_fault CHECK (text <> 'confidential')");
+  await database.runQuery(
+    "ALTER TABLE group_posts ADD CONSTRAINT injected_fault CHECK (text <> 'confidential')",
+  );
   await creator.send('POST', `/groups/${code}/days/0/posts`, buildPostRequest({ text: 'confidential' }));
   expect(server.logLines.join('')).toContain('injected_fault');
   expect(server.logLines.join('')).not.toContain('confidential');

@@ -1,7 +1,11 @@
 import { z } from 'zod';
 
 import { codeSchema, displayNameSchema, idSchema, timestampSchema } from '../../contract/fields';
-import { addPostRequestSchema, createGroupRequestSchema, editPlanRequestSchema } from '../../contract/requests';
+import {
+  addPostRequestSchema,
+  createGroupRequestSchema,
+  editPlanRequestSchema,
+} from '../../contract/requests';
 
 const dayIndexSchema = z.int().min(0);
 

@@ -75,7 +75,11 @@ export class TestCaller {
   }
 
   async addPost(code: string, overrides?: Partial<AddPostRequest>, dayIndex = 0): Promise<Post> {
-    const { body } = await this.send('POST', `/groups/${code}/days/${dayIndex}/posts`, buildPostRequest(overrides));
+    const { body } = await this.send(
+      'POST',
+      `/groups/${code}/days/${dayIndex}/posts`,
+      buildPostRequest(overrides),
+    );
     return postSchema.parse(body);
   }
 }

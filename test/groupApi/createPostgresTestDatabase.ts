@@ -19,7 +19,11 @@ export interface PostgresTestDatabase {
   drop(): Promise<void>;
 }
 
-async function runQuery<Row extends QueryResultRow>(url: string, text: string, values?: unknown[]): Promise<Row[]> {
+async function runQuery<Row extends QueryResultRow>(
+  url: string,
+  text: string,
+  values?: unknown[],
+): Promise<Row[]> {
   const client = new Client(url);
   await client.connect().catch((cause: unknown) => {
     const address = `${client.host}:${client.port}`;
@@ -50,9 +54,11 @@ export async function createPostgresTestDatabase(): Promise<PostgresTestDatabase
     },
     async stopSessions() {
       await runQuery(SERVER_URL, `ALTER DATABASE ${name} ALLOW_CONNECTIONS false`);
-      await runQuery(SERVER_URL, 'SELECT pg_terminate_backend(pid, 5000) FROM pg_stat_activity WHERE datname = $1', [
-        name,
-      ]);
+      await runQuery(
+        SERVER_URL,
+        'SELECT pg_terminate_backend(pid, 5000) FROM pg_stat_activity WHERE datname = $1',
+        [name],
+      );
     },
     async allowSessions() {
       await runQuery(SERVER_URL, `ALTER DATABASE ${name} ALLOW_CONNECTIONS true`);

@@ -32,8 +32,12 @@ export async function startServerProcess(options: ServerProcessOptions): Promise
 
   async function waitForLog(message: string): Promise<void> {
     while (!logEntries.some((entry) => entry.msg === message)) {
-      const hasExited = await Promise.race([once(lineReader, 'line').then(() => false), exitEvent.then(() => true)]);
-      if (hasExited) throw new Error(`Server exited before logging "${message}": ${JSON.stringify(logEntries)}`);
+      const hasExited = await Promise.race([
+        once(lineReader, 'line').then(() => false),
+        exitEvent.then(() => true),
+      ]);
+      if (hasExited)
+        throw new Error(`Server exited before logging "${message}": ${JSON.stringify(logEntries)}`);
     }
   }
 

@@ -42,7 +42,8 @@ export function createGroupDayRepository({ database }: RepositoryContext): Group
       for (const { dayIndex, readerCount, readerIds } of readerRows) {
         activity[dayIndex] = { readerCount, readerIds: JSON.parse(readerIds) };
       }
-      for (const { dayIndex, ...counts } of postCountRows) activity[dayIndex] = { ...activity[dayIndex], ...counts };
+      for (const { dayIndex, ...counts } of postCountRows)
+        activity[dayIndex] = { ...activity[dayIndex], ...counts };
       return activity;
     },
 

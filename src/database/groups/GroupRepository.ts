@@ -35,7 +35,9 @@ export function createGroupRepository({ database, clock }: RepositoryContext): G
     findGroup: async (groupId) => (await selectGroups(database, groupId))[0] ?? null,
 
     findSyncState: (groupId) =>
-      database.getFirst('SELECT code, cursor, member_id AS memberId, access FROM groups WHERE id = ?', [groupId]),
+      database.getFirst('SELECT code, cursor, member_id AS memberId, access FROM groups WHERE id = ?', [
+        groupId,
+      ]),
 
     saveSnapshot: (groupId, snapshot) =>
       database.runTransaction((transaction) => saveSnapshot(transaction, groupId, snapshot)),

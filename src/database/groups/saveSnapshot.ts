@@ -2,7 +2,11 @@ import type { Snapshot } from '../../../contract/responses';
 import type { SqlExecutor } from '../../device/SqlDatabase';
 
 /** Merges `snapshot` into the stored group. The first snapshot of a group must hold its plan. */
-export async function saveSnapshot(transaction: SqlExecutor, groupId: string, snapshot: Snapshot): Promise<void> {
+export async function saveSnapshot(
+  transaction: SqlExecutor,
+  groupId: string,
+  snapshot: Snapshot,
+): Promise<void> {
   const { plan, cursor, memberId } = snapshot;
   if (plan) {
     await transaction.run(

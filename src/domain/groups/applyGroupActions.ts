@@ -48,7 +48,11 @@ function applyChange(group: Group, { change, queuedAt }: GroupAction): Group {
     }
     case 'editPlan': {
       const { title = group.title, dates = [] } = change.request;
-      return { ...group, title, days: group.days.map((day) => ({ ...day, date: dates[day.index] ?? day.date })) };
+      return {
+        ...group,
+        title,
+        days: group.days.map((day) => ({ ...day, date: dates[day.index] ?? day.date })),
+      };
     }
     case 'setDayRead': {
       const applyProgress = (day: GroupPlanDay): GroupPlanDay =>
@@ -88,11 +92,15 @@ function applyAction(group: Group, action: GroupAction): Group {
 }
 
 /** The groups as the user sees them: what the server confirmed, with the queue applied on top. */
-export function applyGroupActions(confirmedGroups: readonly Group[], actions: readonly GroupAction[]): Group[] {
+export function applyGroupActions(
+  confirmedGroups: readonly Group[],
+  actions: readonly GroupAction[],
+): Group[] {
   const groupsById = new Map(confirmedGroups.map((group) => [group.id, group]));
   for (const action of actions) {
     const isInitialAction = action.change.type === 'create' || action.change.type === 'join';
-    const group = groupsById.get(action.groupId) ?? (isInitialAction ? createEmptyGroup(action.groupId) : null);
+    const group =
+      groupsById.get(action.groupId) ?? (isInitialAction ? createEmptyGroup(action.groupId) : null);
     if (group) groupsById.set(group.id, applyAction(group, action));
   }
   return [...groupsById.values()];

@@ -9,7 +9,10 @@ export interface ThreadRow {
 }
 
 /** Orders `posts`, which are oldest first, so that each is followed by its replies. */
-export function buildThreadRows(posts: readonly GroupPost[], hiddenMemberIds: ReadonlySet<string>): ThreadRow[] {
+export function buildThreadRows(
+  posts: readonly GroupPost[],
+  hiddenMemberIds: ReadonlySet<string>,
+): ThreadRow[] {
   const rootIdsByPostId = new Map<string, string>();
   const rowsByRootId = new Map<string, ThreadRow[]>();
   for (const post of posts) {

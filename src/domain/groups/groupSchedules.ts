@@ -14,7 +14,8 @@ export type ScheduleSource =
   | { kind: 'passages'; text: string };
 
 /** `schedule` holds the passages of each day. `error` is text for the user. */
-export type ScheduleResult = { schedule: VerseRef[][]; error?: undefined } | { schedule?: undefined; error: string };
+export type ScheduleResult =
+  { schedule: VerseRef[][]; error?: undefined } | { schedule?: undefined; error: string };
 
 export type Cadence = 'daily' | 'weekdays' | 'weekly';
 
@@ -34,9 +35,12 @@ function parseSchedule(text: string): ScheduleResult {
     if (!line.trim()) continue;
     if (schedule.length === MAX_DAY_COUNT) return { error: `A plan can have up to ${MAX_DAY_COUNT} days.` };
     const refs = parseReferenceField(line);
-    if (refs.length === 0) return { error: `Line ${index + 1} isn’t a passage we know. Try it like “Mark 4:1-20”.` };
+    if (refs.length === 0)
+      return { error: `Line ${index + 1} isn’t a passage we know. Try it like “Mark 4:1-20”.` };
     if (refs.length > MAX_REFS_PER_DAY) {
-      return { error: `Line ${index + 1} has more than ${MAX_REFS_PER_DAY} chapters. Spread it over more days.` };
+      return {
+        error: `Line ${index + 1} has more than ${MAX_REFS_PER_DAY} chapters. Spread it over more days.`,
+      };
     }
     schedule.push(refs);
   }
@@ -55,14 +59,22 @@ function isWeekend(date: CalendarDate): boolean {
 
 export function buildDates(startDate: CalendarDate, dayCount: number, cadence: Cadence): CalendarDate[] {
   const dates: CalendarDate[] = [];
-  for (let date = startDate; dates.length < dayCount; date = addCalendarDays(date, cadence === 'weekly' ? 7 : 1)) {
+  for (
+    let date = startDate;
+    dates.length < dayCount;
+    date = addCalendarDays(date, cadence === 'weekly' ? 7 : 1)
+  ) {
     if (cadence !== 'weekdays' || !isWeekend(date)) dates.push(date);
   }
   return dates;
 }
 
 /** Moves one day to `date`, but not before the previous day, and every later day by as much. */
-export function moveDates(dates: readonly CalendarDate[], dayIndex: number, date: CalendarDate): CalendarDate[] {
+export function moveDates(
+  dates: readonly CalendarDate[],
+  dayIndex: number,
+  date: CalendarDate,
+): CalendarDate[] {
   const previousDate = dates[dayIndex - 1] ?? date;
   const offset = countDaysBetween(dates[dayIndex] ?? date, date < previousDate ? previousDate : date);
   return dates.map((oldDate, index) => (index < dayIndex ? oldDate : addCalendarDays(oldDate, offset)));

@@ -74,7 +74,10 @@ export function createGroupApi(baseURL: string, identity: GroupIdentity): GroupA
 
     async getSnapshot(code, since) {
       const timeout = since ? REQUEST_TIMEOUT_MS : FULL_SNAPSHOT_TIMEOUT_MS;
-      return parseResponse(snapshotSchema, await sendRequest({ url: `/groups/${code}`, params: { since }, timeout }));
+      return parseResponse(
+        snapshotSchema,
+        await sendRequest({ url: `/groups/${code}`, params: { since }, timeout }),
+      );
     },
 
     async sendChange({ code, memberId }, change) {

@@ -46,7 +46,10 @@ export function createGroupCommands(
     // Parsing also drops every field that the contract doesn't name.
     const action = groupActionSchema.parse({ id: createId(), groupId, queuedAt, change, failure: null });
     const isSuperseded = (other: GroupAction): boolean =>
-      other.groupId === groupId && !!other.failure && other.change.type === change.type && change.type !== 'addPost';
+      other.groupId === groupId &&
+      !!other.failure &&
+      other.change.type === change.type &&
+      change.type !== 'addPost';
     await updateQueue(groupId, affectsPlan(change), (actions) => [
       ...actions.filter((other) => !isSuperseded(other)),
       action,
@@ -75,7 +78,8 @@ export function createGroupCommands(
     },
 
     editPlan: (groupId, request) => enqueueChange(groupId, { type: 'editPlan', request }),
-    setDayRead: (groupId, dayIndex, isRead) => enqueueChange(groupId, { type: 'setDayRead', dayIndex, isRead }),
+    setDayRead: (groupId, dayIndex, isRead) =>
+      enqueueChange(groupId, { type: 'setDayRead', dayIndex, isRead }),
     addPost: ({ groupId, dayIndex }, content) =>
       enqueueChange(groupId, { type: 'addPost', dayIndex, request: { ...content, id: createId() } }),
     removePost: (groupId, postId) => enqueueChange(groupId, { type: 'removePost', postId }),
@@ -88,7 +92,9 @@ export function createGroupCommands(
       ),
 
     discardAction: (groupId, actionId) =>
-      updateQueue(groupId, false, (actions) => actions.filter((action) => action.id !== actionId || !action.failure)),
+      updateQueue(groupId, false, (actions) =>
+        actions.filter((action) => action.id !== actionId || !action.failure),
+      ),
 
     discardGroup: (groupId) =>
       state.writeGroup(groupId, async () => {

@@ -43,7 +43,9 @@ export function createGroupSync(api: GroupApi, state: LocalGroupState, listener:
       if (snapshot.cursor === syncState.cursor && syncState.access === 'member') return;
       await writeIfCurrent(async () => {
         await repository.saveSnapshot(groupId, snapshot);
-        return Boolean(snapshot.plan) || snapshot.progress.some(({ memberId }) => memberId === snapshot.memberId);
+        return (
+          Boolean(snapshot.plan) || snapshot.progress.some(({ memberId }) => memberId === snapshot.memberId)
+        );
       });
     } catch (error) {
       if (!isAccessFailure(error)) throw error;
@@ -109,7 +111,9 @@ export function createGroupSync(api: GroupApi, state: LocalGroupState, listener:
       } catch (error) {
         const failure = getFailure(error);
         if (!failure) throw error;
-        await settleAction(action, () => queue.updateActions((actions) => failAction(actions, action, failure)));
+        await settleAction(action, () =>
+          queue.updateActions((actions) => failAction(actions, action, failure)),
+        );
         // The join form and the group's card show a failed join themselves.
         if (action.change.type !== 'join') listener.onError(error, FAILURE_MESSAGES[failure]);
       }

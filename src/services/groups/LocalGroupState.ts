@@ -65,7 +65,8 @@ export function createLocalGroupState(
     refreshPlans: () =>
       mutex.runExclusive(async () => {
         const groupIds = (await listGroups()).map((group) => group.id);
-        for (const groupId of new Set([...groupIds, ...(await repository.listPlanIds())])) await refreshPlan(groupId);
+        for (const groupId of new Set([...groupIds, ...(await repository.listPlanIds())]))
+          await refreshPlan(groupId);
       }),
   };
 }

@@ -60,7 +60,9 @@ export function createQueueRunner(
     run.cancelRetry?.();
     try {
       while (isEnabled) {
-        const action = (await queue.getActions()).find((action) => action.groupId === groupId && !action.failure);
+        const action = (await queue.getActions()).find(
+          (action) => action.groupId === groupId && !action.failure,
+        );
         if (!action) return;
         await sync.sendAction(action);
         run.failedAttemptCount = 0;
