@@ -1,6 +1,6 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 
-import { createRecentQueryRepository } from '../database/search/RecentQueryRepository';
+import { createRecentQueryRepository } from '../database/search/createRecentQueryRepository';
 import type { RecentQueryScope } from '../models/JournalSearch';
 import { useRepository } from './useRepository';
 

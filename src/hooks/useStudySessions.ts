@@ -8,11 +8,11 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 
-import { createStudyRepository } from '../database/study/StudyRepository';
+import { createStudyRepository } from '../database/study/createStudyRepository';
 import { isSessionActive, type StudyEvent } from '../domain/study/studyStateMachine';
 import type { StudyOptions, StudySession, StudyStatus } from '../models/StudySession';
 import { invalidateResources } from '../services/queryCache';
-import { createStudyService, type StudyService } from '../services/StudyService';
+import { createStudyService, type StudyService } from '../services/createStudyService';
 import { useRepository } from './useRepository';
 import { useServices } from './useServices';
 

@@ -3,7 +3,7 @@ import { buildPrayerContent } from '../../../test/factories/buildPrayerContent';
 import { buildStudyOptions } from '../../../test/factories/buildStudyOptions';
 import { switchTimeZone, TEST_TIME_ZONES } from '../../../test/switchTimeZone';
 import { addCalendarDays, toCalendarDate } from '../../domain/dates/calendarDates';
-import { createStudyRepository } from '../study/StudyRepository';
+import { createStudyRepository } from '../study/createStudyRepository';
 import { createFollowUpRepository, type FollowUpRepository } from './createFollowUpRepository';
 
 const PRAYER_KEY = { kind: 'prayer', id: 'prayer-1' } as const;

@@ -1,10 +1,11 @@
 import { Mutex } from 'async-mutex';
 
-import type { StudyRepository } from '../database/study/StudyRepository';
+import type { StudyRepository } from '../database/study/createStudyRepository';
 import type { AppBlocker } from '../device/AppBlocker';
 import { requiresBlocking, type StudyEvent } from '../domain/study/studyStateMachine';
 import { getExpiryTime } from '../domain/study/studyTimers';
 import type { BlockingStatus, StudyOptions, StudySession, StudyStatus } from '../models/StudySession';
+import { getBlockingObstacle, readBlockerSetup } from './blockerSetup';
 
 /** Each method resolves once the blocker agrees with the stored state. A blocker failure is a status. */
 export interface StudyService {
@@ -18,9 +19,8 @@ const blockerMutex = new Mutex();
 
 export function createStudyService(repository: StudyRepository, appBlocker: AppBlocker): StudyService {
   async function startBlocking(session: StudySession): Promise<BlockingStatus> {
-    const permission = await appBlocker.getPermission();
-    if (permission !== 'granted') return permission === 'unavailable' ? 'unavailable' : 'permissionDenied';
-    if ((await appBlocker.getSelectionCount()) === 0) return 'noAppsSelected';
+    const obstacle = getBlockingObstacle(await readBlockerSetup(appBlocker));
+    if (obstacle) return obstacle;
     await appBlocker.startBlocking(getExpiryTime(session));
     return 'blocking';
   }

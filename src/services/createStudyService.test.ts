@@ -2,8 +2,8 @@ import { createTestContext, type TestContext } from '../../test/createTestContex
 import { buildStudyOptions } from '../../test/factories/buildStudyOptions';
 import { FakeAppBlocker } from '../../test/fakes/FakeAppBlocker';
 import { injectWriteFailure } from '../../test/injectWriteFailure';
-import { createStudyRepository, type StudyRepository } from '../database/study/StudyRepository';
-import { createStudyService, type StudyService } from './StudyService';
+import { createStudyRepository, type StudyRepository } from '../database/study/createStudyRepository';
+import { createStudyService, type StudyService } from './createStudyService';
 
 const MINUTE_MS = 60_000;
 const BLOCKING_OPTIONS = buildStudyOptions({ shouldBlockApps: true });

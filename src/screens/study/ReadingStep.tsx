@@ -1,0 +1,67 @@
+import { useState, type ReactElement } from 'react';
+
+import { AppText } from '../../components/AppText';
+import { PassageReader } from '../../components/bible/PassageReader';
+import { Button } from '../../components/Button';
+import { Icon } from '../../components/Icon';
+import { Screen, ScreenFooter } from '../../components/Screen';
+import { Row, Stack } from '../../components/Stack';
+import { formatReadingTime } from '../../domain/study/studyTimers';
+import { useApplyStudyEvent } from '../../hooks/useStudySessions';
+import { useTickingTime } from '../../hooks/useTickingTime';
+import type { BlockingStatus, StudySession } from '../../models/StudySession';
+import { BlockingNotice } from './BlockingNotice';
+import { StudyHeader } from './StudyHeader';
+import { StudySteps } from './StudySteps';
+
+interface ReadingStepProps {
+  session: StudySession;
+  blockingStatus: BlockingStatus;
+}
+
+function ReadingTimer({ session }: { session: StudySession }): ReactElement {
+  return (
+    <AppText role="timer" variant="bodyMedium">
+      {formatReadingTime(session, useTickingTime())}
+    </AppText>
+  );
+}
+
+export function ReadingStep({ session, blockingStatus }: ReadingStepProps): ReactElement {
+  const transition = useApplyStudyEvent(session.id);
+  const [isNoticeDismissed, setIsNoticeDismissed] = useState(false);
+  const isBlocking = blockingStatus === 'blocking';
+
+  const footer = (
+    <ScreenFooter>
+      {!isNoticeDismissed && (
+        <BlockingNotice status={blockingStatus} onDismiss={() => setIsNoticeDismissed(true)} />
+      )}
+      <Row gap="md">
+        <Icon name={isBlocking ? 'shield' : 'clock'} color="primary" />
+        <Stack gap="none" isFlexible>
+          <ReadingTimer session={session} />
+          {isBlocking && (
+            <AppText variant="caption" color="textSecondary">
+              Apps blocked
+            </AppText>
+          )}
+        </Stack>
+        <Button
+          label="Reflect now"
+          variant="tonal"
+          size="small"
+          icon="feather"
+          isLoading={transition.isPending}
+          onPress={() => transition.mutate({ type: 'finishReading' })}
+        />
+      </Row>
+    </ScreenFooter>
+  );
+  return (
+    <Screen header={<StudyHeader session={session} />} footer={footer}>
+      <StudySteps session={session} />
+      <PassageReader passages={session.passages} />
+    </Screen>
+  );
+}
