@@ -25,3 +25,5 @@ export interface StrokeEdit {
 
 /** The first lines of a note's handwriting, as one SVG path per colour with its origin at the top of the ink. */
 export type Thumbnail = { color: InkColor; pathData: string }[];
+
+export type DrawingTool = { kind: 'pen'; color: InkColor; width: PenWidth } | { kind: 'eraser' };

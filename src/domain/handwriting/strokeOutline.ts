@@ -13,8 +13,10 @@ function formatPoint(x = 0, y = 0): string {
 
 /** SVG path data for the filled outline of a stroke, as quadratic curves through the midpoints of its polygon. */
 export function createOutlinePath({ points, width }: Pick<Stroke, 'points' | 'width'>): string {
+  // A stylus reports its first pressure after its first position.
+  const defaultPressure = points.find((point) => point[2] !== undefined)?.[2] ?? NEUTRAL_PRESSURE;
   const polygon = getStroke(
-    points.map(([x, y, pressure = NEUTRAL_PRESSURE]) => [x, y, pressure]),
+    points.map(([x, y, pressure = defaultPressure]) => [x, y, pressure]),
     {
       size: PEN_DIAMETERS[width],
       thinning: 0.55,
