@@ -1,3 +1,8 @@
+import { NoteImportScreen } from '../screens/notes/NoteImportScreen';
 import { RootStack } from './RootStack';
 
-export const importScreens = <RootStack.Group>{null}</RootStack.Group>;
+export const importScreens = (
+  <RootStack.Group>
+    <RootStack.Screen name="NoteImport" component={NoteImportScreen} />
+  </RootStack.Group>
+);

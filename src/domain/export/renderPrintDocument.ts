@@ -13,15 +13,17 @@ const PRINT_STYLES = html`
     h2 { margin: 20pt 0 6pt; color: #007373; font-size: 14pt; }
     h3 { margin: 12pt 0 2pt; font-size: 12pt; }
     p, ul, ol { margin: 0 0 8pt; }
-    blockquote { margin: 0 0 8pt; padding-left: 10pt; border-left: 2pt solid #007373; color: #5f666b; }
+    blockquote { margin: 6pt 0; padding-left: 10pt; border-left: 2pt solid #007373; color: #5f666b; }
     header { margin-bottom: 14pt; padding-bottom: 8pt; border-bottom: 1.5pt solid #008080; }
     .label { margin: 0 0 2pt; color: #8a5a00; font-size: 8pt; font-weight: 600; letter-spacing: 0.08em; text-transform: uppercase; }
     .caption { margin: 0 0 6pt; color: #5f666b; font-size: 10pt; }
     .badge { margin-right: 4pt; padding: 2pt 6pt; border-radius: 5pt; background: #e3f1f1; color: #007373; font-size: 9pt; font-weight: 600; }
     .callout { margin: 12pt 0; padding: 10pt 12pt 4pt; border-radius: 10pt; background: #fbf1dc; break-inside: avoid; }
     .multiline { white-space: pre-wrap; }
+    .line { margin: 0; white-space: pre-wrap; }
+    .bullet { display: list-item; margin-left: 16pt; }
     .new-page { break-before: page; }
-    .handwriting { display: block; width: auto; max-width: 100%; max-height: 185mm; margin: 0 auto 10pt; break-inside: avoid; }
+    .handwriting { display: block; width: 100%; height: 185mm; margin: 0 auto 10pt; break-inside: avoid; }
   </style>
 `;
 

@@ -3,6 +3,18 @@ export const MAX_FILE_BYTE_COUNT = 5 * 1024 * 1024;
 export const FILE_TOO_LARGE_MESSAGE =
   'This file is larger than 5 MB. Split it into smaller files and import each one.';
 
+export const OUTLINE_EXAMPLE = `{
+  "title": "Peace with God",
+  "date": "2026-03-08",
+  "speaker": "Pastor Okafor",
+  "passages": ["Romans 5:1-11"],
+  "themes": ["Hope", "Grace"],
+  "points": [
+    "We stand in grace",
+    "Hope grows in hard weeks"
+  ]
+}`;
+
 const OUTLINE_FIELDS = ['title', 'date', 'speaker', 'passages', 'themes', 'points'] as const;
 
 export type OutlineField = (typeof OUTLINE_FIELDS)[number];
