@@ -2,8 +2,9 @@ import type { Node } from 'jsonc-parser';
 
 import type { CalendarDate } from '../../models/dates';
 import type { Outline } from '../../models/Outline';
+import { addThemes } from '../notes/addThemes';
+import { LINE_PREFIXES } from '../notes/parseBodyLines';
 import { parseReferenceField } from '../references/parseReferenceField';
-import { toNameKey } from '../text/normalizeText';
 import { findOutlineField, type OutlineField, type OutlineIssue } from './outlineFormat';
 import { DATE_ADVICE, parseOutlineDate } from './parseOutlineDate';
 
@@ -56,16 +57,8 @@ function toSingleLine(text: string): string {
   return text.replace(/\s+/g, ' ');
 }
 
-function removeRepeatedThemes(themes: string[]): string[] {
-  const themesByKey = new Map<string, string>();
-  for (const theme of themes) {
-    if (!themesByKey.has(toNameKey(theme))) themesByKey.set(toNameKey(theme), toSingleLine(theme));
-  }
-  return [...themesByKey.values()];
-}
-
 function toBullet(point: string): string {
-  return `- ${point.replace(/^[-•*] +/, '')}`;
+  return LINE_PREFIXES.bullet + point.replace(/^[-•*] +/, '');
 }
 
 /** Appends every defect of `note` to `issues`. The result is meaningful only when it appends none. */
@@ -94,7 +87,7 @@ export function readOutline(note: Node, issues: OutlineIssue[]): Outline {
     date: readDate(fields.date, issues),
     speaker: toSingleLine(readText(fields.speaker, issues)),
     refs: passages.flatMap(({ refs }) => refs),
-    themes: removeRepeatedThemes(readList(fields.themes, issues)),
+    themes: addThemes([], readList(fields.themes, issues).map(toSingleLine)),
     body: [unparsedPassages.join('\n'), bullets.join('\n')].filter(Boolean).join('\n\n'),
   };
 }
