@@ -1,6 +1,12 @@
 import { THEME_COLORS } from './colors';
 
-const lightInkColors = { ink: THEME_COLORS.light.text, teal: '#007373', blue: '#1F5FBF', red: '#B3261E', amber: '#8A5A00' };
+const lightInkColors = {
+  ink: THEME_COLORS.light.text,
+  teal: '#007373',
+  blue: '#1F5FBF',
+  red: '#B3261E',
+  amber: '#8A5A00',
+};
 
 /** Each is at 4.5:1 or more against its theme's `surface`. */
 export const THEME_INK_COLORS = {

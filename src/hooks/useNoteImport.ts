@@ -1,6 +1,6 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 
-import { createImportRepository } from '../database/import/ImportRepository';
+import { createImportRepository } from '../database/import/createImportRepository';
 import type { Outline, PickedOutlineFile } from '../models/Outline';
 import { pickOutlineFile } from '../services/pickOutlineFile';
 import { useRepository } from './useRepository';
@@ -19,6 +19,9 @@ export function useImportOutlines(): UseMutationResult<void, Error, readonly Out
   const repository = useRepository(createImportRepository);
   return useMutation({
     mutationFn: repository.importOutlines,
-    meta: { writes: ['notes'], errorMessage: 'No notes were added. Check your phone’s storage and try again.' },
+    meta: {
+      writes: ['notes'],
+      errorMessage: 'No notes were added. Check your phone’s storage and try again.',
+    },
   });
 }

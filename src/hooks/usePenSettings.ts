@@ -15,16 +15,16 @@ interface PenSettings {
 
 export function usePenSettings(): PenSettings {
   const { mutate: updateSettings } = useUpdateSettings();
-  const fingerMode = useSettingsStore((settings) => settings.fingerMode);
+  const hasSeenStylus = useSettingsStore((settings) => settings.hasSeenStylus);
   return {
     color: useSettingsStore((settings) => settings.penColor),
     width: useSettingsStore((settings) => settings.penWidth),
-    isFingerDrawing: fingerMode !== 'scroll',
+    isFingerDrawing: useSettingsStore((settings) => settings.isFingerDrawingEnabled),
     setColor: (penColor) => updateSettings({ penColor }),
     setWidth: (penWidth) => updateSettings({ penWidth }),
-    setFingerDrawing: (isFingerDrawing) => updateSettings({ fingerMode: isFingerDrawing ? 'draw' : 'scroll' }),
+    setFingerDrawing: (isFingerDrawingEnabled) => updateSettings({ isFingerDrawingEnabled }),
     recordStylusUse() {
-      if (fingerMode === 'auto') updateSettings({ fingerMode: 'scroll' });
+      if (!hasSeenStylus) updateSettings({ hasSeenStylus: true, isFingerDrawingEnabled: false });
     },
   };
 }

@@ -24,4 +24,5 @@ export interface ImportPreview {
   ignoredKeys: string[];
 }
 
-export type PickedOutlineFile = ({ ok: true } & ImportPreview) | { ok: false; fileName: string; errors: OutlineError[] };
+export type PickedOutlineFile =
+  ({ ok: true } & ImportPreview) | { ok: false; fileName: string; errors: OutlineError[] };

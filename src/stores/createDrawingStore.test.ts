@@ -16,7 +16,11 @@ function buildStylusSample(x: number, y: number): PointerSample {
 
 function createFixture(strokes: Stroke[] = []) {
   const edits: StrokeEdit[] = [];
-  const store = createDrawingStore({ strokes, createId: () => `new-${edits.length}`, onEdit: (edit) => edits.push(edit) });
+  const store = createDrawingStore({
+    strokes,
+    createId: () => `new-${edits.length}`,
+    onEdit: (edit) => edits.push(edit),
+  });
   return { store, edits, listPoints: () => store.getState().visibleStrokes.map((stroke) => stroke.points) };
 }
 
@@ -25,7 +29,22 @@ test('reports a stroke when its pointer lifts', () => {
   store.beginTrace(buildFingerSample(10, 10), PEN);
   store.endTrace(buildFingerSample(20, 30));
   expect(edits).toEqual([
-    { operation: 'add', strokes: [{ id: 'new-0', sequence: 8, pageIndex: 0, color: 'blue', width: 'fine', points: [[10, 10], [20, 30]] }] },
+    {
+      operation: 'add',
+      strokes: [
+        {
+          id: 'new-0',
+          sequence: 8,
+          pageIndex: 0,
+          color: 'blue',
+          width: 'fine',
+          points: [
+            [10, 10],
+            [20, 30],
+          ],
+        },
+      ],
+    },
   ]);
 });
 
@@ -45,7 +64,12 @@ test('leaves no mark from a palm that lands before or during a stylus stroke', (
   store.beginTrace(buildFingerSample(600, 600, 2), PEN);
   store.endTrace(buildFingerSample(500, 500));
   store.endTrace(buildStylusSample(20, 20));
-  expect(listPoints()).toEqual([[[10, 10, 0.8], [20, 20, 0.8]]]);
+  expect(listPoints()).toEqual([
+    [
+      [10, 10, 0.8],
+      [20, 20, 0.8],
+    ],
+  ]);
 });
 
 test('leaves no mark at the start of a two-finger scroll', () => {
@@ -76,7 +100,10 @@ test('undoes one sweep of the eraser in one step', () => {
   store.beginTrace(buildFingerSample(200, 100), ERASER);
   store.endTrace(buildFingerSample(200, 300));
   store.undo();
-  expect(edits).toEqual([{ operation: 'remove', strokes }, { operation: 'add', strokes }]);
+  expect(edits).toEqual([
+    { operation: 'remove', strokes },
+    { operation: 'add', strokes },
+  ]);
 });
 
 test('reports no edit when the eraser touches nothing', () => {

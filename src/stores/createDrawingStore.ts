@@ -1,8 +1,21 @@
 import { createStore, type StoreApi } from 'zustand';
 
 import { findErasedStrokes } from '../domain/handwriting/findErasedStrokes';
-import { extendTrace, isDeliberateTrace, startTrace, type PointerSample, type PointerTrace } from '../domain/handwriting/pointerTrace';
-import { applyStrokeEdit, recordEdit, redoEdit, undoEdit, type HistoryTransition, type StrokeHistory } from '../domain/handwriting/strokeHistory';
+import {
+  extendTrace,
+  isDeliberateTrace,
+  startTrace,
+  type PointerSample,
+  type PointerTrace,
+} from '../domain/handwriting/pointerTrace';
+import {
+  applyStrokeEdit,
+  recordEdit,
+  redoEdit,
+  undoEdit,
+  type HistoryTransition,
+  type StrokeHistory,
+} from '../domain/handwriting/strokeHistory';
 import type { DrawingTool, Stroke, StrokeEdit } from '../models/Handwriting';
 
 interface DrawingState {
@@ -56,7 +69,9 @@ export function createDrawingStore({ strokes, createId, onEdit }: DrawingOptions
     const pageStrokes = visibleStrokes.filter((stroke) => stroke.pageIndex === trace.pageIndex);
     const erasedStrokes = findErasedStrokes(pageStrokes, start, end);
     if (erasedStrokes.length === 0) return;
-    store.setState({ visibleStrokes: applyStrokeEdit(visibleStrokes, { operation: 'remove', strokes: erasedStrokes }) });
+    store.setState({
+      visibleStrokes: applyStrokeEdit(visibleStrokes, { operation: 'remove', strokes: erasedStrokes }),
+    });
   }
 
   function commitTrace(): void {
@@ -64,12 +79,21 @@ export function createDrawingStore({ strokes, createId, onEdit }: DrawingOptions
     if (!activeTrace) return;
     const { tool, pageIndex, points } = activeTrace;
     if (tool.kind === 'pen') {
-      const stroke = { id: createId(), sequence: ++lastSequence, pageIndex, color: tool.color, width: tool.width, points };
+      const stroke = {
+        id: createId(),
+        sequence: ++lastSequence,
+        pageIndex,
+        color: tool.color,
+        width: tool.width,
+        points,
+      };
       return applyTransition(recordEdit(history, { operation: 'add', strokes: [stroke] }));
     }
     const keptStrokes = new Set(visibleStrokes);
     const erasedStrokes = history.strokes.filter((stroke) => !keptStrokes.has(stroke));
-    applyTransition(erasedStrokes.length > 0 ? recordEdit(history, { operation: 'remove', strokes: erasedStrokes }) : null);
+    applyTransition(
+      erasedStrokes.length > 0 ? recordEdit(history, { operation: 'remove', strokes: erasedStrokes }) : null,
+    );
   }
 
   function moveTrace(sample: PointerSample): void {

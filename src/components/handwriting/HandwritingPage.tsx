@@ -3,7 +3,12 @@ import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
 import { RADIUS, SIZES } from '../../constants/dimensions';
-import { PAGE_HEIGHT, PAGE_VIEW_BOX, PAGE_WIDTH, RULES_PATH_DATA } from '../../domain/handwriting/pageGeometry';
+import {
+  PAGE_HEIGHT,
+  PAGE_VIEW_BOX,
+  PAGE_WIDTH,
+  RULES_PATH_DATA,
+} from '../../domain/handwriting/pageGeometry';
 import { createOutlinePath } from '../../domain/handwriting/strokeOutline';
 import { createThemedStyles } from '../../hooks/createThemedStyles';
 import { useAppTheme } from '../../hooks/useAppTheme';
@@ -13,7 +18,13 @@ import type { Stroke } from '../../models/Handwriting';
 const RULE_THICKNESS = 2.5;
 
 // React Compiler does not memoise list items, and a page can hold thousands of strokes.
-const StrokePath = memo(function StrokePath({ stroke, fill }: { stroke: Stroke; fill: string }): ReactElement {
+const StrokePath = memo(function StrokePath({
+  stroke,
+  fill,
+}: {
+  stroke: Stroke;
+  fill: string;
+}): ReactElement {
   return <Path testID="stroke" d={createOutlinePath(stroke)} fill={fill} />;
 });
 

@@ -2,7 +2,13 @@ import { THEME_COLORS } from '../../constants/colors';
 import { THEME_INK_COLORS } from '../../constants/inkColors';
 import type { Stroke } from '../../models/Handwriting';
 import type { Note } from '../../models/Note';
-import { groupStrokesByPage, PAGE_HEIGHT, PAGE_VIEW_BOX, PAGE_WIDTH, RULES_PATH_DATA } from '../handwriting/pageGeometry';
+import {
+  groupStrokesByPage,
+  PAGE_HEIGHT,
+  PAGE_VIEW_BOX,
+  PAGE_WIDTH,
+  RULES_PATH_DATA,
+} from '../handwriting/pageGeometry';
 import { createOutlinePath } from '../handwriting/strokeOutline';
 import { getNoteTitle } from '../notes/getNoteTitle';
 import { parseBodyLines, type BodyLine } from '../notes/parseBodyLines';
@@ -54,7 +60,8 @@ function renderNote(note: PrintableNote): Html {
       <p class="caption">${describeNote(note)}</p>
       ${badges.map((badge) => html`<span class="badge">${badge}</span> `)}
     </header>
-    ${body && parseBodyLines(body).map(renderBodyLine)} ${pages.map(renderPage)} ${lesson && renderLesson(lesson)}
+    ${body && parseBodyLines(body).map(renderBodyLine)} ${pages.map(renderPage)}
+    ${lesson && renderLesson(lesson)}
   `;
 }
 
@@ -81,7 +88,9 @@ export function renderSeriesDocument(title: string, notes: readonly PrintableNot
         <h1>${title}</h1>
         <p class="caption">${formatCount(notes.length, 'message')}</p>
       </header>
-      <ol>${notes.map(renderContentsEntry)}</ol>
+      <ol>
+        ${notes.map(renderContentsEntry)}
+      </ol>
       ${notes.map((note) => html`<section class="new-page">${renderNote(note)}</section>`)}
     `,
   );

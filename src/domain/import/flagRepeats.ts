@@ -8,8 +8,13 @@ function toIdentityKey({ title, date }: NoteIdentity): string {
 }
 
 /** Compares titles and dates, so that an imported note that was edited since still counts as existing. */
-export function flagRepeats(outlines: readonly Outline[], existingNotes: readonly NoteIdentity[]): ImportCandidate[] {
-  const sources = new Map<string, ImportCandidate['repeats']>(existingNotes.map((note) => [toIdentityKey(note), 'journal']));
+export function flagRepeats(
+  outlines: readonly Outline[],
+  existingNotes: readonly NoteIdentity[],
+): ImportCandidate[] {
+  const sources = new Map<string, ImportCandidate['repeats']>(
+    existingNotes.map((note) => [toIdentityKey(note), 'journal']),
+  );
   return outlines.map((outline) => {
     const key = toIdentityKey(outline);
     const repeats = sources.get(key) ?? null;

@@ -2,9 +2,9 @@ import type { Node } from 'jsonc-parser';
 
 import type { CalendarDate } from '../../models/dates';
 import type { Outline } from '../../models/Outline';
-import { addThemes } from '../notes/addThemes';
 import { LINE_PREFIXES } from '../notes/parseBodyLines';
 import { parseReferenceField } from '../references/parseReferenceField';
+import { getDistinctNames } from '../text/normalizeText';
 import { findOutlineField, type OutlineField, type OutlineIssue } from './outlineFormat';
 import { DATE_ADVICE, parseOutlineDate } from './parseOutlineDate';
 
@@ -87,7 +87,7 @@ export function readOutline(note: Node, issues: OutlineIssue[]): Outline {
     date: readDate(fields.date, issues),
     speaker: toSingleLine(readText(fields.speaker, issues)),
     refs: passages.flatMap(({ refs }) => refs),
-    themes: addThemes([], readList(fields.themes, issues).map(toSingleLine)),
+    themes: getDistinctNames(readList(fields.themes, issues).map(toSingleLine)),
     body: [unparsedPassages.join('\n'), bullets.join('\n')].filter(Boolean).join('\n\n'),
   };
 }

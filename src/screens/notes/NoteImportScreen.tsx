@@ -20,11 +20,15 @@ export function NoteImportScreen(): ReactElement {
   const [toggledIndexes, setToggledIndexes] = useState<readonly number[]>([]);
 
   const candidates = file?.ok ? file.candidates : [];
-  const selections = candidates.map(({ repeats }, index) => (repeats === null) !== toggledIndexes.includes(index));
+  const selections = candidates.map(
+    ({ repeats }, index) => (repeats === null) !== toggledIndexes.includes(index),
+  );
   const outlines = candidates.filter((_, index) => selections[index]).map((candidate) => candidate.outline);
 
   function toggleCandidate(index: number): void {
-    setToggledIndexes((indexes) => (indexes.includes(index) ? indexes.filter((other) => other !== index) : [...indexes, index]));
+    setToggledIndexes((indexes) =>
+      indexes.includes(index) ? indexes.filter((other) => other !== index) : [...indexes, index],
+    );
   }
 
   function chooseFile(): void {

@@ -46,7 +46,14 @@ export function ActiveTrace({ store, scale }: { store: DrawingStore; scale: numb
       {tool.kind === 'pen' ? (
         <Path d={createOutlinePath({ points, width: tool.width })} fill={inkColors[tool.color]} />
       ) : (
-        <Circle cx={bounds.left} cy={bounds.top} r={ERASER_RADIUS} fill="none" stroke={colors.outline} strokeWidth={ERASER_RING_THICKNESS} />
+        <Circle
+          cx={bounds.left}
+          cy={bounds.top}
+          r={ERASER_RADIUS}
+          fill="none"
+          stroke={colors.outline}
+          strokeWidth={ERASER_RING_THICKNESS}
+        />
       )}
     </Svg>
   );

@@ -26,7 +26,14 @@ function EraserIcon({ color }: { color: 'primary' | 'textSecondary' }): ReactEle
   const { colors } = useAppTheme();
   return (
     <Svg aria-hidden width={ICON_SIZES.large} height={ICON_SIZES.large} viewBox="0 0 24 24">
-      <Path d="M21 21H8l-6-6L14 3l8 8-10 10M7 10l8 8" fill="none" stroke={colors[color]} strokeWidth={2} strokeLinecap="round" strokeLinejoin="round" />
+      <Path
+        d="M21 21H8l-6-6L14 3l8 8-10 10M7 10l8 8"
+        fill="none"
+        stroke={colors[color]}
+        strokeWidth={2}
+        strokeLinecap="round"
+        strokeLinejoin="round"
+      />
     </Svg>
   );
 }

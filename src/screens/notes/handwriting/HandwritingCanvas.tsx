@@ -38,7 +38,12 @@ export function HandwritingCanvas({ store }: { store: DrawingStore }): ReactElem
   return (
     <>
       <GestureDetector gesture={gesture}>
-        <View testID="handwriting-canvas" collapsable={false} onLayout={viewport.handleLayout} style={styles.viewport}>
+        <View
+          testID="handwriting-canvas"
+          collapsable={false}
+          onLayout={viewport.handleLayout}
+          style={styles.viewport}
+        >
           <Animated.View style={[styles.pages, origin, { width: PAGE_WIDTH * scale }, scrollStyle]}>
             {viewport.mountedPageIndexes.map((pageIndex) => (
               <View key={pageIndex} style={[styles.page, { top: pageIndex * PAGE_PITCH * scale }]}>
@@ -51,7 +56,11 @@ export function HandwritingCanvas({ store }: { store: DrawingStore }): ReactElem
       </GestureDetector>
       <View style={styles.bars}>
         <View style={styles.barContent}>
-          <PageBar pageIndex={viewport.currentPageIndex} pageCount={pageCount} onScroll={viewport.scrollByStep} />
+          <PageBar
+            pageIndex={viewport.currentPageIndex}
+            pageCount={pageCount}
+            onScroll={viewport.scrollByStep}
+          />
           <DrawingToolbar store={store} toolKind={toolKind} onToolKindChange={setToolKind} />
         </View>
       </View>

@@ -13,7 +13,13 @@ import { INK_COLORS, PEN_WIDTHS, type InkColor, type PenWidth } from '../../../m
 import { PenSample } from './PenSample';
 import { ToolButton } from './ToolButton';
 
-const COLOR_LABELS: Record<InkColor, string> = { ink: 'Ink', teal: 'Teal', blue: 'Blue', red: 'Red', amber: 'Amber' };
+const COLOR_LABELS: Record<InkColor, string> = {
+  ink: 'Ink',
+  teal: 'Teal',
+  blue: 'Blue',
+  red: 'Red',
+  amber: 'Amber',
+};
 const WIDTH_LABELS: Record<PenWidth, string> = { fine: 'Fine', medium: 'Medium', bold: 'Bold' };
 
 export function PenOptionsSheet({ onClose }: { onClose(): void }): ReactElement {
@@ -24,7 +30,13 @@ export function PenOptionsSheet({ onClose }: { onClose(): void }): ReactElement 
       <SectionLabel>Color</SectionLabel>
       <Row role="radiogroup" aria-label="Color" gap="xs">
         {INK_COLORS.map((color) => (
-          <ToolButton key={color} label={COLOR_LABELS[color]} isSelected={color === pen.color} onPress={() => pen.setColor(color)} style={styles.option}>
+          <ToolButton
+            key={color}
+            label={COLOR_LABELS[color]}
+            isSelected={color === pen.color}
+            onPress={() => pen.setColor(color)}
+            style={styles.option}
+          >
             <View style={[styles.swatch, { backgroundColor: inkColors[color] }]}>
               {color === pen.color && <Icon name="check" color="surface" />}
             </View>
@@ -34,7 +46,13 @@ export function PenOptionsSheet({ onClose }: { onClose(): void }): ReactElement 
       <SectionLabel>Width</SectionLabel>
       <Row role="radiogroup" aria-label="Width" gap="xs">
         {PEN_WIDTHS.map((width) => (
-          <ToolButton key={width} label={WIDTH_LABELS[width]} isSelected={width === pen.width} onPress={() => pen.setWidth(width)} style={styles.option}>
+          <ToolButton
+            key={width}
+            label={WIDTH_LABELS[width]}
+            isSelected={width === pen.width}
+            onPress={() => pen.setWidth(width)}
+            style={styles.option}
+          >
             <PenSample color={pen.color} width={width} />
             <AppText variant="captionMedium">{WIDTH_LABELS[width]}</AppText>
           </ToolButton>
@@ -51,5 +69,11 @@ export function PenOptionsSheet({ onClose }: { onClose(): void }): ReactElement 
 
 const styles = StyleSheet.create({
   option: { flex: 1, flexDirection: 'column', gap: SPACING.xs, paddingVertical: SPACING.sm },
-  swatch: { width: SIZES.chip, height: SIZES.chip, alignItems: 'center', justifyContent: 'center', borderRadius: RADIUS.full },
+  swatch: {
+    width: SIZES.chip,
+    height: SIZES.chip,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.full,
+  },
 });

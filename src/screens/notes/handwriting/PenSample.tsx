@@ -11,7 +11,13 @@ export function PenSample({ color, width }: { color: InkColor; width: PenWidth }
   const inkColors = useInkColors();
   return (
     <Svg aria-hidden width={SIZES.touchTarget} height={SIZES.touchTarget / 2} viewBox="0 0 88 44">
-      <Path d="M9 30C20 6 32 8 42 22S66 38 79 14" fill="none" stroke={inkColors[color]} strokeWidth={PEN_DIAMETERS[width]} strokeLinecap="round" />
+      <Path
+        d="M9 30C20 6 32 8 42 22S66 38 79 14"
+        fill="none"
+        stroke={inkColors[color]}
+        strokeWidth={PEN_DIAMETERS[width]}
+        strokeLinecap="round"
+      />
     </Svg>
   );
 }

@@ -1,4 +1,9 @@
-import { Gesture, PointerType, type ComposedGesture, type GestureTouchEvent } from 'react-native-gesture-handler';
+import {
+  Gesture,
+  PointerType,
+  type ComposedGesture,
+  type GestureTouchEvent,
+} from 'react-native-gesture-handler';
 import { useSharedValue, withDecay } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
@@ -20,7 +25,12 @@ interface CanvasGestureOptions {
  * Draws with a stylus, and with one finger when `isFingerDrawing`; other fingers scroll. The two are separate
  * gestures because an iOS recogniser takes one kind of touch at a time, so a palm would lock the stylus out.
  */
-export function useCanvasGesture({ store, viewport, isFingerDrawing, onPointerDown }: CanvasGestureOptions): ComposedGesture {
+export function useCanvasGesture({
+  store,
+  viewport,
+  isFingerDrawing,
+  onPointerDown,
+}: CanvasGestureOptions): ComposedGesture {
   // A worklet copies what it captures to the UI thread, so these must not capture `store` or `viewport` whole.
   const { moveTrace, endTrace, interruptTrace } = store;
   const { scale, origin, scrollOffset, maxScrollOffset } = viewport;
@@ -49,7 +59,8 @@ export function useCanvasGesture({ store, viewport, isFingerDrawing, onPointerDo
       if (!isStylusDown.get() && !isFingerDrawing) return stateManager.fail();
       // Assigning the offset stops a scroll that is still coasting.
       scrollOffset.set(scrollOffset.get());
-      if (event.numberOfTouches === 1 || event.pointerType === PointerType.STYLUS) forwardTouches(event, onPointerDown);
+      if (event.numberOfTouches === 1 || event.pointerType === PointerType.STYLUS)
+        forwardTouches(event, onPointerDown);
       else if (!isStylusDown.get()) scheduleOnRN(interruptTrace);
     })
     .onTouchesMove((event) => forwardTouches(event, moveTrace))
@@ -73,7 +84,8 @@ export function useCanvasGesture({ store, viewport, isFingerDrawing, onPointerDo
       scrollOffset.set(Math.min(maxScrollOffset, Math.max(0, scrollOffset.get() - changeY / scale)));
     })
     .onEnd(({ velocityY }) => {
-      if (!isStylusDown.get()) scrollOffset.set(withDecay({ velocity: -velocityY / scale, clamp: [0, maxScrollOffset] }));
+      if (!isStylusDown.get())
+        scrollOffset.set(withDecay({ velocity: -velocityY / scale, clamp: [0, maxScrollOffset] }));
     });
 
   return Gesture.Simultaneous(drawGesture, scrollGesture);

@@ -63,7 +63,9 @@ export function useCanvasViewport(pageCount: number): CanvasViewport {
         visibleHeight >= PAGE_HEIGHT
           ? (currentPageIndex + direction) * PAGE_PITCH
           : scrollOffset.get() + direction * visibleHeight * SCROLL_STEP_FRACTION;
-      scrollOffset.set(withTiming(Math.min(maxScrollOffset, Math.max(0, offset)), { duration: DURATIONS_MS.regular }));
+      scrollOffset.set(
+        withTiming(Math.min(maxScrollOffset, Math.max(0, offset)), { duration: DURATIONS_MS.regular }),
+      );
     },
   };
 }

@@ -1,4 +1,3 @@
-import { setStringAsync } from 'expo-clipboard';
 import type { ReactElement } from 'react';
 import { Platform, ScrollView } from 'react-native';
 
@@ -10,18 +9,11 @@ import { Stack } from '../../../components/Stack';
 import { RADIUS, SPACING } from '../../../constants/dimensions';
 import { MAX_OUTLINE_COUNT, OUTLINE_EXAMPLE } from '../../../domain/import/outlineFormat';
 import { createThemedStyles } from '../../../hooks/createThemedStyles';
-import { reportError } from '../../../services/reportError';
-import { showSnackbar } from '../../../stores/snackbarStore';
-
-function copyExample(): void {
-  setStringAsync(OUTLINE_EXAMPLE).then(
-    () => showSnackbar({ message: 'Example copied' }),
-    (error: unknown) => reportError(error, 'The example couldn’t be copied.'),
-  );
-}
+import { useShareText } from '../../../hooks/useShareText';
 
 export function FormatExample(): ReactElement {
   const styles = useStyles();
+  const { copyText } = useShareText();
   return (
     <Stack gap="sm">
       <SectionLabel>What a file looks like</SectionLabel>
@@ -32,9 +24,16 @@ export function FormatExample(): ReactElement {
           </AppText>
         </ScrollView>
         <AppText variant="caption" color="textSecondary">
-          Only the title and date are needed. For several notes, up to {MAX_OUTLINE_COUNT}, put them between [ and ] with commas between them.
+          Only the title and date are needed. For several notes, up to {MAX_OUTLINE_COUNT}, put them between [
+          and ] with commas between them.
         </AppText>
-        <Button label="Copy example" icon="copy" variant="tonal" size="small" onPress={copyExample} />
+        <Button
+          label="Copy example"
+          icon="copy"
+          variant="tonal"
+          size="small"
+          onPress={() => copyText(OUTLINE_EXAMPLE, 'Example copied')}
+        />
       </Card>
     </Stack>
   );

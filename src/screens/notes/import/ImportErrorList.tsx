@@ -18,7 +18,13 @@ function ErrorCard({ error }: { error: OutlineError }): ReactElement {
   );
 }
 
-export function ImportErrorList({ fileName, errors }: { fileName: string; errors: OutlineError[] }): ReactElement {
+export function ImportErrorList({
+  fileName,
+  errors,
+}: {
+  fileName: string;
+  errors: OutlineError[];
+}): ReactElement {
   return (
     <ScreenList
       data={errors}

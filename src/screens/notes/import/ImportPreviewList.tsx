@@ -28,12 +28,21 @@ interface CandidateCardProps {
   onToggle(): void;
 }
 
-function CandidateCard({ candidate: { outline, repeats }, isSelected, onToggle }: CandidateCardProps): ReactElement {
+function CandidateCard({
+  candidate: { outline, repeats },
+  isSelected,
+  onToggle,
+}: CandidateCardProps): ReactElement {
   const styles = useStyles();
   const caption = joinCaption(outline.speaker, formatDate(outline.date, 'medium'));
   const warning = repeats && REPETITION_LABELS[repeats];
   return (
-    <AppPressable role="checkbox" aria-checked={isSelected} aria-label={joinCaption(outline.title, caption, warning)} onPress={onToggle}>
+    <AppPressable
+      role="checkbox"
+      aria-checked={isSelected}
+      aria-label={joinCaption(outline.title, caption, warning)}
+      onPress={onToggle}
+    >
       <Card>
         <Row gap="md">
           <Stack gap="none" isFlexible>
@@ -44,7 +53,9 @@ function CandidateCard({ candidate: { outline, repeats }, isSelected, onToggle }
               {caption}
             </AppText>
           </Stack>
-          <View style={[styles.checkbox, isSelected && styles.checked]}>{isSelected && <Icon name="check" color="onPrimary" />}</View>
+          <View style={[styles.checkbox, isSelected && styles.checked]}>
+            {isSelected && <Icon name="check" color="onPrimary" />}
+          </View>
         </Row>
         {outline.body !== '' && (
           <AppText variant="excerpt" numberOfLines={2}>
@@ -84,7 +95,13 @@ export function ImportPreviewList({ preview, selections, onToggle }: ImportPrevi
   return (
     <ScreenList
       data={candidates}
-      renderItem={({ item, index }) => <CandidateCard candidate={item} isSelected={selections[index] === true} onToggle={() => onToggle(index)} />}
+      renderItem={({ item, index }) => (
+        <CandidateCard
+          candidate={item}
+          isSelected={selections[index] === true}
+          onToggle={() => onToggle(index)}
+        />
+      )}
       ListHeaderComponent={
         <Stack>
           <Stack gap="none">
@@ -92,10 +109,15 @@ export function ImportPreviewList({ preview, selections, onToggle }: ImportPrevi
               {formatCount(candidates.length, 'note')} found
             </AppText>
             <AppText variant="caption" color="textSecondary">
-              {joinCaption(fileName, repeatCount > 0 && `${formatCount(repeatCount, 'repeat')} left out unless you tap to add`)}
+              {joinCaption(
+                fileName,
+                repeatCount > 0 && `${formatCount(repeatCount, 'repeat')} left out unless you tap to add`,
+              )}
             </AppText>
           </Stack>
-          {ignoredKeys.length > 0 && <Notice title="Some details will be left out" message={describeIgnoredKeys(ignoredKeys)} />}
+          {ignoredKeys.length > 0 && (
+            <Notice title="Some details will be left out" message={describeIgnoredKeys(ignoredKeys)} />
+          )}
         </Stack>
       }
     />
