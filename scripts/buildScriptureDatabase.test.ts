@@ -1,4 +1,4 @@
-import { createScriptureRepository } from '../src/database/bible/ScriptureRepository';
+import { createScriptureRepository } from '../src/database/bible/createScriptureRepository';
 import type { BibleVerse, VerseStyle } from '../src/models/BibleVerse';
 import type { BibleVersion } from '../src/models/BibleVersion';
 import { openAssetDatabase } from '../test/createTestDatabase';

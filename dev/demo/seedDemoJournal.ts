@@ -1,4 +1,4 @@
-import { createHighlightRepository } from '../../src/database/bible/HighlightRepository';
+import { createHighlightRepository } from '../../src/database/bible/createHighlightRepository';
 import { createFolderRepository } from '../../src/database/folders/createFolderRepository';
 import { createNoteRepository } from '../../src/database/notes/createNoteRepository';
 import { createPrayerLogRepository } from '../../src/database/prayers/createPrayerLogRepository';

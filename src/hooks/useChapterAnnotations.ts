@@ -5,7 +5,10 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 
-import { ANNOTATION_PAGE_SIZE, createAnnotationRepository } from '../database/bible/AnnotationRepository';
+import {
+  ANNOTATION_PAGE_SIZE,
+  createAnnotationRepository,
+} from '../database/bible/createAnnotationRepository';
 import type { ChapterAnnotation, ChapterAnnotationSummary } from '../models/ChapterAnnotation';
 import type { ChapterRef } from '../models/VerseRef';
 import { useRepository } from './useRepository';

@@ -6,7 +6,7 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 
-import { createHighlightRepository, HIGHLIGHT_PAGE_SIZE } from '../database/bible/HighlightRepository';
+import { createHighlightRepository, HIGHLIGHT_PAGE_SIZE } from '../database/bible/createHighlightRepository';
 import { createPassage } from '../domain/bible/createPassage';
 import { isSameChapter } from '../domain/references/verseRefs';
 import type { Passage } from '../models/BibleVerse';

@@ -2,7 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useKeepAwake } from 'expo-keep-awake';
 import { useEffect } from 'react';
 
-import { createReadingDayRepository } from '../database/bible/ReadingDayRepository';
+import { createReadingDayRepository } from '../database/bible/createReadingDayRepository';
 import type { ChapterRef } from '../models/VerseRef';
 import { useRepository } from './useRepository';
 

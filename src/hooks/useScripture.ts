@@ -10,7 +10,7 @@ import {
   SEARCH_PAGE_SIZE,
   type BibleSearch,
   type ScriptureRepository,
-} from '../database/bible/ScriptureRepository';
+} from '../database/bible/createScriptureRepository';
 import { createPassage } from '../domain/bible/createPassage';
 import type { BibleSearchResult, BibleVerse, Passage } from '../models/BibleVerse';
 import type { BibleVersion } from '../models/BibleVersion';

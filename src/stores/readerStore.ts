@@ -19,6 +19,10 @@ const { useStore, loadState, updateState } = createPersistedStore('sheaf.reader'
 export const useReaderStore = useStore;
 export const loadReaderState = loadState;
 
+export function resetReaderState(): Promise<void> {
+  return updateState(readerStateSchema.parse({}));
+}
+
 export function saveReaderPosition(position: VerseRef): Promise<void> {
   return updateState({ position });
 }

@@ -33,8 +33,8 @@ test('text options and versions', async ({ page }) => {
   await launchReader(page);
   await readPassage(page, 'Matthew 5');
   await pressButton(page, 'Text options');
-  await page.getByRole('switch', { name: 'Words of Jesus in red' }).click();
   await captureScreen(page, 'bible-text-options');
+  await page.getByRole('switch', { name: 'Words of Jesus in red' }).click();
   await pressButton(page, 'Close');
   await pressButton(page, /choose a version/);
   await captureScreen(page, 'bible-versions');

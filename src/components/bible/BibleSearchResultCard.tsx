@@ -21,7 +21,7 @@ export function BibleSearchResultCard({ result, clauses, onOpen }: BibleSearchRe
   return (
     <VerseResultCard
       label={joinCaption(formatReferences(refs), result.version)}
-      content={{ ...result, spans: findQueryMatches(result, clauses) }}
+      content={{ ...result, spans: [...result.spans, ...findQueryMatches(result, clauses)] }}
       onPress={() => onOpen(refs)}
     />
   );

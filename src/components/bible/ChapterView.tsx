@@ -4,7 +4,6 @@ import { getLastVerse, isSameChapter, isWholeChapter } from '../../domain/refere
 import { useAnnotationSummary } from '../../hooks/useChapterAnnotations';
 import { useChapterColors, useHighlightActions } from '../../hooks/useHighlights';
 import { useVerses } from '../../hooks/useScripture';
-import { useIsWithinDuration } from '../../hooks/useIsWithinDuration';
 import type { Passage } from '../../models/BibleVerse';
 import type { VerseRef } from '../../models/VerseRef';
 import { Notice } from '../Notice';
@@ -12,6 +11,7 @@ import { QueryView } from '../QueryView';
 import { AnnotationSheet } from './AnnotationSheet';
 import { ChapterHeading } from './ChapterHeading';
 import { ReadingMonitor } from './ReadingMonitor';
+import { useTargetMark } from './useTargetMark';
 import { VerseList } from './VerseList';
 import { VerseRow } from './VerseRow';
 import { VerseSheet } from './VerseSheet';
@@ -24,14 +24,14 @@ export interface ChapterViewProps {
   targetRefs?: readonly VerseRef[];
   /** False where the screen's header already names the version. */
   hasVersionLabel?: boolean;
+  /** Scrolls with the text, above the chapter heading. */
+  header?: ReactElement;
   /** Scrolls into view after the last verse. */
   footer?: ReactElement;
   /** Replaces starting a new note from the verse sheet. */
   onInsertPassage?(passage: Passage): void;
   onFirstVisibleVerseChange?(verse: number): void;
 }
-
-const TARGET_MARK_DURATION_MS = 2500;
 
 /** `null` clears the selection. The most recently added verse is last. */
 function reduceSelection(selectedVerses: number[], verse: number | null): number[] {
@@ -47,6 +47,7 @@ export function ChapterView({
   initialVerse = passage.verseStart,
   targetRefs = [],
   hasVersionLabel = true,
+  header,
   footer,
   onInsertPassage,
   onFirstVisibleVerseChange,
@@ -59,14 +60,14 @@ export function ChapterView({
   const [annotationScope, setAnnotationScope] = useState<number | 'chapter' | null>(null);
   const [sheetHeight, setSheetHeight] = useState(0);
   const [firstVisibleVerse, setFirstVisibleVerse] = useState(initialVerse);
-  const isMarkingTargets = useIsWithinDuration(TARGET_MARK_DURATION_MS);
+  const targetOpacity = useTargetMark(versesQuery.isSuccess);
 
   const colors = colorsQuery.data ?? {};
   const annotations = annotationsQuery.data;
   const failedQuery = [colorsQuery, annotationsQuery].find((query) => query.isLoadingError);
-  const markedRefs = targetRefs.filter(
-    (ref) => isMarkingTargets && isSameChapter(ref, passage) && !isWholeChapter(ref),
-  );
+  const markedRefs = targetRefs.filter((ref) => isSameChapter(ref, passage) && !isWholeChapter(ref));
+  const isTarget = (verse: number): boolean =>
+    markedRefs.some((ref) => ref.verseStart <= verse && verse <= getLastVerse(ref));
 
   return (
     <QueryView query={versesQuery} layout="text">
@@ -84,12 +85,15 @@ export function ChapterView({
               onFirstVisibleVerseChange?.(verse);
             }}
             ListHeaderComponent={
-              <ChapterHeading
-                passage={passage}
-                version={hasVersionLabel ? verses[0]?.version : undefined}
-                annotations={annotations}
-                onOpenAnnotations={() => setAnnotationScope('chapter')}
-              />
+              <>
+                {header}
+                <ChapterHeading
+                  passage={passage}
+                  version={hasVersionLabel ? verses[0]?.version : undefined}
+                  annotations={annotations}
+                  onOpenAnnotations={() => setAnnotationScope('chapter')}
+                />
+              </>
             }
             ListFooterComponent={footer}
             renderItem={({ item: verse }) => (
@@ -97,9 +101,7 @@ export function ChapterView({
                 verse={verse}
                 highlightColor={colors[verse.verse] ?? null}
                 isSelected={selectedVerses.includes(verse.verse)}
-                isTarget={markedRefs.some(
-                  (ref) => ref.verseStart <= verse.verse && verse.verse <= getLastVerse(ref),
-                )}
+                targetOpacity={isTarget(verse.verse) ? targetOpacity : null}
                 hasNote={annotations?.note.markedVerses.includes(verse.verse) ?? false}
                 hasPrayer={annotations?.prayer.markedVerses.includes(verse.verse) ?? false}
                 onToggle={toggleVerse}

@@ -12,12 +12,14 @@ import { SwipePager } from './SwipePager';
 
 interface PassageReaderProps {
   passages: readonly VerseRef[];
+  /** Scrolls with the text, above the first passage. */
+  header?: ReactElement;
   /** Scrolls into view after the last verse of the last passage. */
   footer?: ReactElement;
 }
 
 /** Reads a fixed list of passages, one at a time, such as a plan's day. It fills a `Screen`'s body. */
-export function PassageReader({ passages, footer }: PassageReaderProps): ReactElement | null {
+export function PassageReader({ passages, header, footer }: PassageReaderProps): ReactElement | null {
   const [passageIndex, setPassageIndex] = useState(0);
   const bottomInset = useContentPadding(false) - SPACING.lg;
   const passage = passages[passageIndex];
@@ -35,8 +37,9 @@ export function PassageReader({ passages, footer }: PassageReaderProps): ReactEl
         <ChapterView
           key={passageIndex}
           passage={passage}
+          header={passageIndex === 0 && header ? <View style={styles.inset}>{header}</View> : undefined}
           footer={
-            <View style={styles.footer}>
+            <View style={styles.inset}>
               {links.next ? (
                 <Button
                   label={`Continue to ${links.next.label}`}
@@ -57,5 +60,5 @@ export function PassageReader({ passages, footer }: PassageReaderProps): ReactEl
 
 const styles = StyleSheet.create({
   container: { flex: 1 },
-  footer: { paddingTop: SPACING.lg, paddingHorizontal: SPACING.lg },
+  inset: { paddingTop: SPACING.lg, paddingHorizontal: SPACING.lg },
 });

@@ -1,8 +1,8 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Animated, { FadeOut } from 'react-native-reanimated';
+import Animated, { type SharedValue } from 'react-native-reanimated';
 
-import { DURATIONS_MS, SIZES, SPACING } from '../../constants/dimensions';
+import { SIZES, SPACING } from '../../constants/dimensions';
 import { describeOmittedVerse } from '../../domain/bible/createPassage';
 import { createThemedStyles } from '../../hooks/createThemedStyles';
 import { useAppTheme } from '../../hooks/useAppTheme';
@@ -18,8 +18,8 @@ interface VerseRowProps {
   verse: BibleVerse;
   highlightColor: HighlightColor | null;
   isSelected: boolean;
-  /** Briefly true for the verses that the reader was opened at. */
-  isTarget: boolean;
+  /** Briefly non-null for the verses that the reader was opened at. */
+  targetOpacity: SharedValue<number> | null;
   hasNote: boolean;
   hasPrayer: boolean;
   onToggle(verse: number): void;
@@ -33,10 +33,18 @@ function formatVerseLabel({ verse, highlightColor, isSelected }: VerseRowProps):
   return `${[`Verse ${verse.verse}`, ...states].join(', ')}. ${verse.text || describeOmittedVerse(verse.version)}`;
 }
 
-/** Memoised on primitive props, so that a highlight or a selection re-renders only its own rows. */
+/** Its props are primitive or stable, so that a highlight or a selection re-renders only its own rows. */
 export const VerseRow = memo(function VerseRow(props: VerseRowProps): ReactElement {
-  const { verse, highlightColor, isSelected, isTarget, hasNote, hasPrayer, onToggle, onOpenAnnotations } =
-    props;
+  const {
+    verse,
+    highlightColor,
+    isSelected,
+    targetOpacity,
+    hasNote,
+    hasPrayer,
+    onToggle,
+    onOpenAnnotations,
+  } = props;
   const styles = useStyles();
   const { colors } = useAppTheme();
   const heading = verse.headings.find(({ index }) => index === 0);
@@ -55,12 +63,8 @@ export const VerseRow = memo(function VerseRow(props: VerseRowProps): ReactEleme
           highlightColor && { backgroundColor: colors[HIGHLIGHT_STYLES[highlightColor].background] },
         ]}
       >
-        {isTarget && (
-          <Animated.View
-            testID="target-mark"
-            exiting={FadeOut.duration(DURATIONS_MS.regular)}
-            style={styles.target}
-          />
+        {targetOpacity && (
+          <Animated.View testID="target-mark" style={[styles.target, { opacity: targetOpacity }]} />
         )}
         {isSelected && <View style={styles.selectionBar} />}
         <AppPressable

@@ -1,5 +1,5 @@
 import { openAssetDatabase } from '../../../test/createTestDatabase';
-import { createScriptureRepository } from '../../database/bible/ScriptureRepository';
+import { createScriptureRepository } from '../../database/bible/createScriptureRepository';
 import { getLastVerse } from '../../domain/references/verseRefs';
 import { BIBLE_VERSIONS } from '../../models/BibleVersion';
 import { DAILY_CONTENT } from './dailyContent';

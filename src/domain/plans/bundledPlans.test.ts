@@ -1,6 +1,6 @@
 import { openAssetDatabase } from '../../../test/createTestDatabase';
 import { STARTER_PLAN_DAYS } from '../../data/plans/starterPlanDays';
-import { createScriptureRepository } from '../../database/bible/ScriptureRepository';
+import { createScriptureRepository } from '../../database/bible/createScriptureRepository';
 import type { BundledPlanKind } from '../../models/Plan';
 import { getNextChapter, isWholeChapter } from '../references/verseRefs';
 import { BUNDLED_PLANS, getBundledSchedule } from './bundledPlans';

@@ -44,7 +44,7 @@ export function BibleSearchResults({
     <EmptyState
       icon="search"
       title="No verses found"
-      message={`Nothing in ${phrase} matches that in the ${version}. Search looks for whole words.`}
+      message={`Nothing in ${phrase} (${version}) matches that. Search looks for whole words.`}
     >
       {/[a-z]$/i.test(query) && (
         <Button label="Include longer words" onPress={() => onChangeQuery(`${query}*`)} />

@@ -35,8 +35,8 @@ export function HighlightListScreen({ navigation }: ScreenProps<'Highlights'>): 
     ) : (
       <EmptyState
         icon="bookmark"
-        title="Keep the verses that speak to you"
-        message="Tap a verse as you read and choose a colour. It will be here."
+        title="No highlights yet"
+        message="Tap a verse as you read and choose a colour. The verses you mark gather here."
       >
         <Button
           label="Open the Bible"

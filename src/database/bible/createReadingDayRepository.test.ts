@@ -1,5 +1,5 @@
 import { createTestContext } from '../../../test/createTestContext';
-import { createReadingDayRepository } from './ReadingDayRepository';
+import { createReadingDayRepository } from './createReadingDayRepository';
 
 test('sums the reading time of a chapter per local date', async () => {
   const context = await createTestContext();

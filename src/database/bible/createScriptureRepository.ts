@@ -6,6 +6,7 @@ import type {
   BibleVerse,
   BookRange,
   VerseHeading,
+  VerseSpan,
   VerseStyle,
 } from '../../models/BibleVerse';
 import type { BibleVersion } from '../../models/BibleVersion';
@@ -41,15 +42,19 @@ export const SEARCH_PAGE_SIZE = 50;
 const LAST_POSSIBLE_VERSE = 999;
 const SEARCH_TABLES: Record<BibleVersion, string> = { KJV: 'kjv_search', WEB: 'web_search' };
 
+function parseSpans(json: string | null): VerseSpan[] {
+  const tuples = JSON.parse(json ?? '[]') as [VerseStyle, number, number][];
+  return tuples.map(([style, startIndex, endIndex]) => ({ style, startIndex, endIndex }));
+}
+
 function toBibleVerse(version: BibleVersion, row: VerseRow): BibleVerse {
-  const spanTuples = JSON.parse(row.spans ?? '[]') as [VerseStyle, number, number][];
   return {
     version,
     book: row.book,
     chapter: row.chapter,
     verse: row.verse,
     text: row.text ?? '',
-    spans: spanTuples.map(([style, startIndex, endIndex]) => ({ style, startIndex, endIndex })),
+    spans: parseSpans(row.spans),
     headings: JSON.parse(row.headings ?? '[]') as VerseHeading[],
     startsParagraph: row.starts_paragraph === 1,
   };
@@ -107,8 +112,8 @@ export function createScriptureRepository(database: SqlDatabase): ScriptureRepos
     params: Record<string, SqlValue>,
   ): Promise<BibleSearchResult[]> {
     if (search.clauses.length === 0) return [];
-    return database.getAll(
-      `SELECT version, book, chapter, verse, text
+    const rows = await database.getAll<Omit<BibleSearchResult, 'spans'> & Pick<VerseRow, 'spans'>>(
+      `SELECT version, book, chapter, verse, text, spans
        FROM (
          SELECT rowid AS id FROM ${getMatchSource(search.version)} AND ${condition}
          ORDER BY rowid LIMIT ${SEARCH_PAGE_SIZE}
@@ -118,6 +123,7 @@ export function createScriptureRepository(database: SqlDatabase): ScriptureRepos
        ORDER BY id`,
       { ...toSearchParams(search), ...params, version: search.version },
     );
+    return rows.map((row) => ({ ...row, spans: parseSpans(row.spans) }));
   }
 
   return {

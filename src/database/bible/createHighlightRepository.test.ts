@@ -3,7 +3,7 @@ import {
   createHighlightRepository,
   HIGHLIGHT_PAGE_SIZE,
   type HighlightRepository,
-} from './HighlightRepository';
+} from './createHighlightRepository';
 
 const JOHN_3 = { book: 43, chapter: 3 };
 const PSALM_119 = { book: 19, chapter: 119 };

@@ -5,7 +5,7 @@ import { findQueryMatches } from '../../domain/bible/findQueryMatches';
 import { parseBibleQuery } from '../../domain/bible/parseBibleQuery';
 import type { BookRange } from '../../models/BibleVerse';
 import type { BibleVersion } from '../../models/BibleVersion';
-import { createScriptureRepository, type BibleSearch } from './ScriptureRepository';
+import { createScriptureRepository, type BibleSearch } from './createScriptureRepository';
 
 const repository = createScriptureRepository(openAssetDatabase('scripture.db'));
 const WHOLE_BIBLE = { firstBook: 1, lastBook: 66 };
