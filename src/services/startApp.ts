@@ -3,10 +3,11 @@ import { loadAsync as loadFonts } from 'expo-font';
 import { FONT_ASSETS } from '../constants/fontAssets';
 import { prepareJournalDatabase } from '../database/prepareJournalDatabase';
 import type { AppServices } from '../device/AppServices';
+import { loadReaderState } from '../stores/readerStore';
 import { loadSettings } from '../stores/settingsStore';
 
 async function openJournal(services: AppServices): Promise<void> {
-  await loadSettings();
+  await Promise.all([loadSettings(), loadReaderState()]);
   await prepareJournalDatabase(services.journalDatabase);
 }
 
