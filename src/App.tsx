@@ -7,8 +7,11 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
+import { AppLockGate } from './components/lock/AppLockGate';
 import type { AppServices } from './device/AppServices';
+import { useLockLifecycle } from './hooks/useLockLifecycle';
 import { useNativeAppearance } from './hooks/useNativeAppearance';
+import { useNotificationReconciliation } from './hooks/useNotificationReconciliation';
 import { ServicesContext } from './hooks/useServices';
 import { AppNavigation } from './navigation/AppNavigation';
 import { FailureScreen } from './screens/startup/FailureScreen';
@@ -22,16 +25,33 @@ interface AppProps {
   initialState?: InitialState;
 }
 
+/** Mounted outside the app lock, so that notifications are renewed even when the app is not unlocked. */
+function NotificationReconciler(): null {
+  useNotificationReconciliation();
+  return null;
+}
+
+function AppContent({ initialState }: Pick<AppProps, 'initialState'>): ReactElement {
+  // Outside the boundary, so that time spent on a failure screen counts toward the app lock.
+  useLockLifecycle();
+  return (
+    <ErrorBoundary fallback={<FailureScreen failure="crash" onRetry={restartApp} />}>
+      <StartupGate>
+        <StatusBar style="light" />
+        <NotificationReconciler />
+        <AppLockGate>
+          <AppNavigation initialState={initialState} />
+        </AppLockGate>
+      </StartupGate>
+    </ErrorBoundary>
+  );
+}
+
 function AppInstance({ initialState }: Pick<AppProps, 'initialState'>): ReactElement {
   const [queryClient] = useState(createQueryClient);
   return (
     <QueryClientProvider client={queryClient}>
-      <ErrorBoundary fallback={<FailureScreen failure="crash" onRetry={restartApp} />}>
-        <StartupGate>
-          <StatusBar style="light" />
-          <AppNavigation initialState={initialState} />
-        </StartupGate>
-      </ErrorBoundary>
+      <AppContent initialState={initialState} />
     </QueryClientProvider>
   );
 }

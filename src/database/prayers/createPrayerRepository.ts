@@ -22,6 +22,7 @@ import {
 import { writePrayerContent } from './writePrayerContent';
 
 export const PRAYER_PAGE_SIZE = 20;
+const MAX_THEME_SUGGESTIONS = 30;
 
 const FILTER_CLAUSES: Record<PrayerFilter, string> = {
   active: "WHERE status = 'active' ORDER BY created_at DESC, id DESC",
@@ -35,6 +36,8 @@ export interface PrayerRepository {
   hasArchivedPrayers(): Promise<boolean>;
   /** The ids of the active prayers, least recently prayed first. */
   listPrayerQueue(): Promise<string[]>;
+  /** The themes in use, most used first. */
+  listThemeSuggestions(): Promise<string[]>;
   findPrayer(prayerId: string): Promise<PrayerLookup<Prayer>>;
   /** Creates or updates the prayer, and deletes its draft. */
   savePrayer(prayerId: string, content: PrayerContent): Promise<void>;
@@ -88,6 +91,19 @@ export function createPrayerRepository(context: RepositoryContext): PrayerReposi
            ORDER BY ${LAST_PRAYED_DATE} NULLS FIRST, created_at, id`,
         );
         return rows.map((row) => row.id);
+      }),
+
+    listThemeSuggestions: () =>
+      readAccessiblePrayers(context, async (sources) => {
+        const rows = await database.getAll<{ theme: string }>(
+          `SELECT min(theme) AS theme
+           FROM ${sources.themes}
+           GROUP BY theme_key
+           ORDER BY count(*) DESC, theme_key
+           LIMIT ?`,
+          [MAX_THEME_SUGGESTIONS],
+        );
+        return rows.map((row) => row.theme);
       }),
 
     findPrayer: (prayerId) =>

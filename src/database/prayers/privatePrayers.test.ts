@@ -4,7 +4,7 @@ import { buildReminder } from '../../../test/factories/buildReminder';
 
 type Operation = [name: string, run: (fixture: PrayerFixture) => Promise<unknown>];
 
-const SECRET_CONTENT = buildPrayerContent({ title: 'Secret', isPrivate: true });
+const SECRET_CONTENT = buildPrayerContent({ title: 'Secret', themes: ['Shame'], isPrivate: true });
 const SECRET_REMINDER = buildReminder({ target: { type: 'prayer', id: 'active' } });
 const JANUARY = { startDate: '2027-01-01', endDate: '2027-01-31' };
 
@@ -30,6 +30,7 @@ test.each<Operation>([
   ['the private list', ({ prayers }) => prayers.listPrayers('private')],
   ['the archive link', ({ prayers }) => prayers.hasArchivedPrayers()],
   ['the pray-through queue', ({ prayers }) => prayers.listPrayerQueue()],
+  ['the theme suggestion list', ({ prayers }) => prayers.listThemeSuggestions()],
   ['the calendar', ({ logs }) => logs.listPrayedDays('active', JANUARY)],
   ['the draft list', ({ drafts }) => drafts.listDrafts()],
   ['the answer draft', ({ drafts }) => drafts.findAnswerDraft('active')],

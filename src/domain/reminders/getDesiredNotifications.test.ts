@@ -18,7 +18,7 @@ function getNotifications(
   const wordsByDate = new Map(
     getWordSlots(reminders, now).map(({ date }) => [
       date,
-      { strongId: `G${Number(date.slice(8))}`, language: 'Greek', translit: 'agápē', gloss: 'love' },
+      { strongId: `G${Number(date.slice(8))}`, language: 'Greek', translit: 'agápē', gloss: 'love' } as const,
     ]),
   );
   return getDesiredNotifications({ reminders, now, isAppLockEnabled, wordsByDate });

@@ -1,3 +1,4 @@
+import type { WordSummary } from '../../models/Lexicon';
 import type { TitledReminder } from '../../models/Reminder';
 
 export interface NotificationText {
@@ -6,12 +7,7 @@ export interface NotificationText {
   url: string;
 }
 
-export interface NotificationWord {
-  strongId: string;
-  language: string;
-  translit: string;
-  gloss: string;
-}
+export type NotificationWord = Pick<WordSummary, 'strongId' | 'language' | 'translit' | 'gloss'>;
 
 const MAX_LISTED_TITLES = 3;
 

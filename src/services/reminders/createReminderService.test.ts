@@ -3,7 +3,7 @@ import { buildReminder } from '../../../test/factories/buildReminder';
 import { FakeNotificationScheduler } from '../../../test/fakes/FakeNotificationScheduler';
 import { createReminderService, type ReminderService } from './createReminderService';
 
-const WORD = { strongId: 'G26', language: 'Greek', translit: 'agápē', gloss: 'love' };
+const WORD = { strongId: 'G26', language: 'Greek', translit: 'agápē', gloss: 'love' } as const;
 
 interface ServiceFixture extends PrayerFixture, ReminderService {
   scheduler: FakeNotificationScheduler;
