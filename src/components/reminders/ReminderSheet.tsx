@@ -54,43 +54,45 @@ export function ReminderSheet({ reminder, isNew, onClose }: ReminderSheetProps):
     deleteReminder.mutate(reminder);
   }
 
+  // Replaces the sheet: a screen reader cannot choose between two modal layers.
+  if (isPickingTime) {
+    return (
+      <DateTimeSheet
+        title="Remind me at"
+        mode="time"
+        initialValue={toReferenceDate(time)}
+        onConfirm={(value) => setTime(toTimeOfDay(value))}
+        onClose={() => setIsPickingTime(false)}
+      />
+    );
+  }
+
   return (
-    <>
-      <Sheet title={isNew ? 'New reminder' : 'Edit reminder'} onClose={onClose}>
-        <ListGroup>
-          <ListRow
-            icon="clock"
-            title={formatTimeOfDay(time)}
-            subtitle="Change the time"
-            onPress={() => setIsPickingTime(true)}
-          />
-        </ListGroup>
-        <Stack gap="xs">
-          <WeekdayPicker weekdays={weekdays} onChange={setWeekdays} />
-          <AppText variant="caption" color="textSecondary" isCentered>
-            {weekdays.length > 0 ? formatWeekdays(weekdays) : 'Choose at least one day'}
-          </AppText>
-        </Stack>
-        {saveReminder.data === 'limitExceeded' && <Notice tone="error" message={LIMIT_MESSAGE} />}
-        <Stack gap="xs">
-          <Button
-            label="Save reminder"
-            isDisabled={weekdays.length === 0}
-            isLoading={saveReminder.isPending}
-            onPress={saveSchedule}
-          />
-          {!isNew && <Button label="Remove reminder" variant="quiet" onPress={removeReminder} />}
-        </Stack>
-      </Sheet>
-      {isPickingTime && (
-        <DateTimeSheet
-          title="Remind me at"
-          mode="time"
-          initialValue={toReferenceDate(time)}
-          onConfirm={(value) => setTime(toTimeOfDay(value))}
-          onClose={() => setIsPickingTime(false)}
+    <Sheet title={isNew ? 'New reminder' : 'Edit reminder'} onClose={onClose}>
+      <ListGroup>
+        <ListRow
+          icon="clock"
+          title={formatTimeOfDay(time)}
+          subtitle="Change the time"
+          onPress={() => setIsPickingTime(true)}
         />
-      )}
-    </>
+      </ListGroup>
+      <Stack gap="xs">
+        <WeekdayPicker weekdays={weekdays} onChange={setWeekdays} />
+        <AppText variant="caption" color="textSecondary" isCentered>
+          {weekdays.length > 0 ? formatWeekdays(weekdays) : 'Choose at least one day'}
+        </AppText>
+      </Stack>
+      {saveReminder.data === 'limitExceeded' && <Notice tone="error" message={LIMIT_MESSAGE} />}
+      <Stack gap="xs">
+        <Button
+          label="Save reminder"
+          isDisabled={weekdays.length === 0}
+          isLoading={saveReminder.isPending}
+          onPress={saveSchedule}
+        />
+        {!isNew && <Button label="Remove reminder" variant="quiet" onPress={removeReminder} />}
+      </Stack>
+    </Sheet>
   );
 }
