@@ -1,4 +1,4 @@
-import { createDictionaryRepository } from '../src/database/lexicon/DictionaryRepository';
+import { createDictionaryRepository } from '../src/database/lexicon/createDictionaryRepository';
 import { isValidVerseRef } from '../src/domain/references/verseRefs';
 import type { DictionaryEntry } from '../src/models/Dictionary';
 import { openAssetDatabase } from '../test/createTestDatabase';

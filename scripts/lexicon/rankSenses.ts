@@ -1,4 +1,4 @@
-import { collectWordStems } from '../../src/domain/dictionary/collectWordStems';
+import { collectWordStems } from './collectWordStems';
 import { toLookupKey } from '../../src/domain/dictionary/toLookupKey';
 import type { DictionarySense } from '../../src/models/Dictionary';
 import type { LexiconEntry } from '../../src/models/Lexicon';

@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 
-import { createLexiconRepository } from '../database/lexicon/LexiconRepository';
+import { createLexiconRepository } from '../database/lexicon/createLexiconRepository';
 import { createReminderRepository } from '../database/reminders/createReminderRepository';
 import type { AppServices } from '../device/AppServices';
 import { createRepositoryContext } from '../services/createRepositoryContext';

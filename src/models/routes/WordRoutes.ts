@@ -1,4 +1,8 @@
+import type { StrongId } from '../Lexicon';
+
 export type WordRoutes = {
   Dictionary: undefined;
-  WordEntry: { strongId: string };
+  DictionaryEntry: { headword: string };
+  WordEntry: { strongId: StrongId };
+  WordOccurrences: { strongId: StrongId };
 };

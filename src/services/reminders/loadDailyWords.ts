@@ -1,4 +1,4 @@
-import type { LexiconRepository } from '../../database/lexicon/LexiconRepository';
+import type { LexiconRepository } from '../../database/lexicon/createLexiconRepository';
 import { getDailyContent } from '../../domain/daily/getDailyContent';
 import type { CalendarDate } from '../../models/dates';
 import type { WordSummary } from '../../models/Lexicon';

@@ -1,5 +1,5 @@
-import { splitWords } from '../text/normalizeText';
-import { isFunctionWord } from '../words/findKeyWord';
+import { splitWords } from '../../src/domain/text/normalizeText';
+import { isFunctionWord } from '../../src/domain/words/findKeyWord';
 
 const STEM_LENGTH = 5;
 

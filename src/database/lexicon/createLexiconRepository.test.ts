@@ -1,6 +1,6 @@
 import { openAssetDatabase } from '../../../test/createTestDatabase';
 import type { VerseRef } from '../../models/VerseRef';
-import { createLexiconRepository, OCCURRENCE_PAGE_SIZE } from './LexiconRepository';
+import { createLexiconRepository, OCCURRENCE_PAGE_SIZE } from './createLexiconRepository';
 
 const lexicon = createLexiconRepository(openAssetDatabase('lexicon.db'));
 

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
 import { openAssetDatabase } from '../../../test/createTestDatabase';
-import { createDictionaryRepository } from './DictionaryRepository';
+import { createDictionaryRepository } from './createDictionaryRepository';
 
 const dictionary = createDictionaryRepository(openAssetDatabase('lexicon.db'));
 

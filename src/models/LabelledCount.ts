@@ -1,0 +1,4 @@
+export interface LabelledCount {
+  label: string;
+  count: number;
+}
