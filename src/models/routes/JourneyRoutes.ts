@@ -1,3 +1,5 @@
 export type JourneyRoutes = {
+  AnsweredPrayers: undefined;
+  Lessons: undefined;
   YearReview: { year: number };
 };
