@@ -1,3 +1,5 @@
+import type { StyledText } from './BibleVerse';
+import type { BibleVersion } from './BibleVersion';
 import type { CalendarDate, DateRange } from './dates';
 import type { VerseRef } from './VerseRef';
 
@@ -49,11 +51,28 @@ export interface JournalResult {
   isPrivate: boolean;
 }
 
-export interface ResultGroup {
-  kind: JournalKind;
-  totalCount: number;
-  results: JournalResult[];
+export interface VerseResult extends StyledText {
+  kind: 'highlight' | 'verse';
+  ref: VerseRef;
+  version: BibleVersion;
 }
+
+export type SearchResult = JournalResult | VerseResult;
+
+export type ResultKind = SearchResult['kind'];
+
+export interface ResultGroup<Result extends SearchResult = SearchResult> {
+  kind: Result['kind'];
+  totalCount: number;
+  results: Result[];
+}
+
+export interface Page {
+  limit: number;
+  offset: number;
+}
+
+export type SearchMode = 'search' | 'ask';
 
 export interface AskAnswer {
   results: JournalResult[];
@@ -63,7 +82,6 @@ export interface AskAnswer {
 
 export interface FilterOptions {
   speakers: SpeakerOption[];
-  books: number[];
   themes: string[];
 }
 

@@ -1,15 +1,12 @@
 import { addDays } from 'date-fns/addDays';
 
 import { parseCalendarDate } from '../../domain/dates/calendarDates';
-import type { Highlight } from '../../models/Highlight';
 import type { FilterOptions, JournalFilters, SpeakerOption } from '../../models/JournalSearch';
 import type { VerseRef } from '../../models/VerseRef';
 import { readAccessiblePrayers } from '../prayers/prayerAccess';
 import type { RepositoryContext } from '../RepositoryContext';
-import { listRefConditions, REFLECTION_REFS } from './filterConditions';
+import { listRefConditions } from './filterConditions';
 import { QueryParams } from './QueryParams';
-
-export type HighlightedVerse = VerseRef & Pick<Highlight, 'color'>;
 
 export interface FilterRepository {
   /** The most frequent first, each in the spelling of its newest note. */
@@ -17,7 +14,7 @@ export interface FilterRepository {
   /** The values that occur in the accessible journal. */
   getFilterOptions(): Promise<FilterOptions>;
   /** In canonical order. A highlight has no speaker and no theme, so those filters exclude all. */
-  filterHighlights(filters: JournalFilters): Promise<HighlightedVerse[]>;
+  filterHighlights(filters: JournalFilters): Promise<VerseRef[]>;
 }
 
 export function createFilterRepository(context: RepositoryContext): FilterRepository {
@@ -42,18 +39,11 @@ export function createFilterRepository(context: RepositoryContext): FilterReposi
 
     getFilterOptions: () =>
       readAccessiblePrayers(context, async (sources) => {
-        const isLiveNote = 'note_id NOT IN (SELECT id FROM notes WHERE deleted_at IS NOT NULL)';
-        const bookRows = await database.getAll<{ book: number }>(
-          `SELECT book FROM note_refs WHERE ${isLiveNote}
-           UNION SELECT book FROM ${sources.refs}
-           UNION SELECT book FROM ${REFLECTION_REFS}
-           UNION SELECT book FROM highlights
-           ORDER BY book`,
-        );
         const themeRows = await database.getAll<{ theme: string }>(
           `SELECT min(theme) AS theme
            FROM (
-             SELECT theme_key, theme FROM note_themes WHERE ${isLiveNote}
+             SELECT theme_key, theme FROM note_themes
+             WHERE note_id NOT IN (SELECT id FROM notes WHERE deleted_at IS NOT NULL)
              UNION ALL SELECT theme_key, theme FROM ${sources.themes}
            )
            GROUP BY theme_key
@@ -61,7 +51,6 @@ export function createFilterRepository(context: RepositoryContext): FilterReposi
         );
         return {
           speakers: await listSpeakers(),
-          books: bookRows.map(({ book }) => book),
           themes: themeRows.map(({ theme }) => theme),
         };
       }),
@@ -78,7 +67,7 @@ export function createFilterRepository(context: RepositoryContext): FilterReposi
         );
       }
       return database.getAll(
-        `SELECT book, chapter, verse AS verseStart, color
+        `SELECT book, chapter, verse AS verseStart
          FROM (SELECT *, verse AS verse_start, verse AS verse_end FROM highlights)
          WHERE ${conditions.join(' AND ')}
          ORDER BY book, chapter, verse`,

@@ -1,6 +1,12 @@
 import type { SearchQuery } from '../../domain/search/parseSearchQuery';
 import { chooseSnippet } from '../../domain/search/snippets';
-import type { JournalFilters, JournalKind, ResultGroup } from '../../models/JournalSearch';
+import type {
+  JournalFilters,
+  JournalKind,
+  JournalResult,
+  Page,
+  ResultGroup,
+} from '../../models/JournalSearch';
 import { readAccessiblePrayers } from '../prayers/prayerAccess';
 import type { RepositoryContext } from '../RepositoryContext';
 import { buildFilterCondition, type QueryScope } from './filterConditions';
@@ -14,13 +20,8 @@ export interface JournalSearch {
 
 export interface SearchRepository {
   /** The first results of each kind that has any. */
-  searchGroups(search: JournalSearch, limit: number): Promise<ResultGroup[]>;
-  searchKind(search: JournalSearch, kind: JournalKind, page: Page): Promise<ResultGroup>;
-}
-
-interface Page {
-  limit: number;
-  offset: number;
+  searchGroups(search: JournalSearch, limit: number): Promise<ResultGroup<JournalResult>[]>;
+  searchKind(search: JournalSearch, kind: JournalKind, page: Page): Promise<ResultGroup<JournalResult>>;
 }
 
 const ALL_COLUMNS = 'title themes details lesson answer body';
@@ -92,7 +93,7 @@ export function createSearchRepository(context: RepositoryContext): SearchReposi
     { query, filters }: JournalSearch,
     { kind, limit, offset }: Page & { kind: JournalKind },
     sources: QueryScope['sources'],
-  ): Promise<ResultGroup> {
+  ): Promise<ResultGroup<JournalResult>> {
     const params = new QueryParams();
     const rows = await context.database.getAll<{ id: number; totalCount: number }>(
       `WITH hit AS MATERIALIZED (

@@ -11,7 +11,7 @@ export interface QueryScope {
   params: QueryParams;
 }
 
-export const REFLECTION_REFS = `(
+const REFLECTION_REFS = `(
   SELECT study_sessions.id AS session_id, value ->> 'book' AS book, value ->> 'chapter' AS chapter,
     value ->> 'verseStart' AS verse_start, coalesce(value ->> 'verseEnd', value ->> 'verseStart') AS verse_end,
     'passage' AS source

@@ -1,5 +1,5 @@
 import type { SqlExecutor } from '../../device/SqlDatabase';
-import { formatReferences } from '../../domain/references/formatReferences';
+import { getNoteTitle } from '../../domain/notes/getNoteTitle';
 import { MATCH_END, MATCH_START, mergeSnippets, parseMarkedText } from '../../domain/search/snippets';
 import type { JournalKind, JournalResult, Snippet } from '../../models/JournalSearch';
 import type { VerseRef } from '../../models/VerseRef';
@@ -53,7 +53,7 @@ export async function selectMarkedDocuments(
   const rows = await executor.getAll<DocumentRow>(
     `SELECT document.id AS documentId, document.source_id AS id, document.kind, document.date,
        document.answered_date AS answeredDate, document.is_private AS isPrivate,
-       coalesce(notes.speaker, '') AS speaker, study_sessions.passages,
+       coalesce(notes.speaker, '') AS speaker, coalesce(notes.passages, study_sessions.passages) AS passages,
        texts.title, texts.lesson, texts.answer, texts.body
      FROM json_each(?) AS position
      CROSS JOIN search_documents AS document ON document.id = position.value
@@ -77,9 +77,10 @@ export async function selectMarkedDocuments(
     return {
       ...row,
       isPrivate: row.isPrivate === 1,
-      title: passages
-        ? parseMarkedText(formatReferences(JSON.parse(passages) as VerseRef[]))
-        : markColumn('title'),
+      title:
+        passages && row.title.trim() === ''
+          ? parseMarkedText(getNoteTitle({ title: '', passages: JSON.parse(passages) as VerseRef[] }))
+          : markColumn('title'),
       lesson: markColumn('lesson'),
       answer: markColumn('answer'),
       body: markColumn('body'),
