@@ -3,7 +3,8 @@ import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
 import { chromium } from '@playwright/test';
-import which from 'which';
+
+import { findChromium } from '../test/e2e/findChromium';
 
 const ASSETS_DIRECTORY = path.join(__dirname, '..', 'assets');
 
@@ -17,7 +18,7 @@ const ICONS = [
 
 async function generateIcons(): Promise<void> {
   const logo = readFileSync(path.join(ASSETS_DIRECTORY, 'logo.svg'), 'utf8');
-  const browser = await chromium.launch({ executablePath: which.sync('chromium') });
+  const browser = await chromium.launch({ executablePath: findChromium() });
   try {
     for (const { fileName, size, logoScale, style } of ICONS) {
       const page = await browser.newPage({ viewport: { width: size, height: size } });

@@ -3,7 +3,7 @@ import type { SQLiteBindParams, SQLiteDatabase } from 'expo-sqlite';
 import type { SqlConnection, SqlParams } from '../SqlDatabase';
 
 /** expo-sqlite looks a named parameter up by its full name, prefix included. */
-function toBindParams(params: SqlParams = []): SQLiteBindParams {
+export function toBindParams(params: SqlParams = []): SQLiteBindParams {
   if (Array.isArray(params)) return params;
   return Object.fromEntries(Object.entries(params).map(([name, value]) => [`:${name}`, value]));
 }

@@ -1,0 +1,9 @@
+import { toBindParams } from './createExpoConnection';
+
+test('prefixes named parameters with a colon', () => {
+  expect(toBindParams({ id: 'a', deletedAt: null })).toEqual({ ':id': 'a', ':deletedAt': null });
+});
+
+test('passes positional parameters unchanged', () => {
+  expect(toBindParams(['a', 1])).toEqual(['a', 1]);
+});
