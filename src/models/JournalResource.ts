@@ -11,4 +11,5 @@ export type JournalResource =
   | 'study'
   | 'followUps'
   | 'groups'
+  | 'backupStatus'
   | 'recentQueries';

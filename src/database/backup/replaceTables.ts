@@ -1,5 +1,6 @@
 import type { SqlExecutor } from '../../device/SqlDatabase';
 import type { BackupTables, ProgressListener } from '../../models/Backup';
+import { clearSearchIndex } from '../search/searchIndex';
 import { listTableNames } from './tablePolicies';
 import { quoteIdentifiers } from './tableSchemas';
 
@@ -37,6 +38,8 @@ export async function replaceTables(
   tables: BackupTables,
   onProgress: ProgressListener,
 ): Promise<void> {
+  // Its triggers build the index again as the rows are inserted.
+  await clearSearchIndex(transaction);
   for (const tableName of [...listTableNames('copy'), ...listTableNames('discard')].reverse()) {
     await transaction.execute(`DELETE FROM "${tableName}"`);
   }

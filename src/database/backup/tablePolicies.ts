@@ -16,6 +16,8 @@ export const TABLE_POLICIES: Readonly<Record<string, TablePolicy>> = {
   note_strokes: 'copy',
   note_thumbnails: 'copy',
   note_fingerprints: 'copy',
+  note_match_keys: 'copy',
+  declined_suggestions: 'copy',
   highlights: 'copy',
   reading_days: 'copy',
   prayers: 'copy',
@@ -35,6 +37,12 @@ export const TABLE_POLICIES: Readonly<Record<string, TablePolicy>> = {
   group_posts: 'copy',
   group_hidden_members: 'copy',
   group_day_states: 'copy',
+  search_documents: 'rebuild',
+  search_texts: 'rebuild',
+  search_stems: 'rebuild',
+  search_words: 'rebuild',
+  recent_queries: 'discard',
+  backup_status: 'discard',
   pending_external_state: 'discard',
 };
 

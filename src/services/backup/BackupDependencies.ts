@@ -1,14 +1,13 @@
 import type { BackupRepository } from '../../database/backup/createBackupRepository';
+import type { BackupStatusRepository } from '../../database/backup/createBackupStatusRepository';
 import type { AppServices } from '../../device/AppServices';
 import type { ExternalState } from '../../models/Backup';
-import type { Timestamp } from '../../models/dates';
 
 export interface ExternalStateStore {
   readState(): Promise<ExternalState>;
   /** Must be idempotent: it runs again on the next launch if it is interrupted. */
   replaceState(state: ExternalState): Promise<void>;
   isAppLockEnabled(): boolean;
-  recordBackup(createdAt: Timestamp): Promise<void>;
 }
 
 export interface BackupDependencies extends Pick<
@@ -16,5 +15,6 @@ export interface BackupDependencies extends Pick<
   'appVersion' | 'authenticator' | 'clock' | 'fileService' | 'randomSource' | 'subtle'
 > {
   repository: BackupRepository;
+  statusRepository: BackupStatusRepository;
   externalStateStore: ExternalStateStore;
 }

@@ -29,7 +29,8 @@ const READ_FRACTION = 0.6;
 const ENCODE_FRACTION = 0.8;
 
 export function createBackupService(dependencies: BackupDependencies): BackupService {
-  const { appVersion, clock, externalStateStore, fileService, repository, subtle } = dependencies;
+  const { appVersion, clock, externalStateStore, fileService, repository, statusRepository, subtle } =
+    dependencies;
 
   async function createPlaintext(
     createdAt: Timestamp,
@@ -80,7 +81,7 @@ export function createBackupService(dependencies: BackupDependencies): BackupSer
       if ((await computeHash(await result.file.readBytes())) !== (await computeHash(output.file.bytes))) {
         throw new BackupError('readBackMismatch', `${output.file.name} differs from the bytes written`);
       }
-      await externalStateStore.recordBackup(output.backup.createdAt);
+      await statusRepository.recordBackup(output.backup.createdAt);
       return output.backup;
     },
 

@@ -1,8 +1,9 @@
+import type { JournalReplacement } from '../../database/backup/createBackupRepository';
 import { JOURNAL_SCHEMA_VERSION } from '../../database/backup/tableSchemas';
 import { BackupError } from '../../domain/backup/BackupError';
 import { MAX_BACKUP_BYTE_COUNT, parseBackupHeader } from '../../domain/backup/backupFile';
 import { parseBackupJson } from '../../domain/backup/backupJson';
-import type { BackupContent, BackupTables, ExternalState, ProgressListener } from '../../models/Backup';
+import type { BackupContent, ProgressListener } from '../../models/Backup';
 import { decryptBackup } from './backupCipher';
 import { decodeText } from './backupCodec';
 import type { BackupDependencies } from './BackupDependencies';
@@ -36,11 +37,10 @@ export function createRestoreService(dependencies: BackupDependencies): RestoreS
   }
 
   async function replaceAllData(
-    tables: BackupTables,
-    state: ExternalState,
+    replacement: JournalReplacement,
     onProgress: ProgressListener,
   ): Promise<void> {
-    await repository.replaceJournal(tables, state, onProgress);
+    await repository.replaceJournal(replacement, onProgress);
     try {
       await applyPendingState();
     } catch (cause) {
@@ -74,15 +74,14 @@ export function createRestoreService(dependencies: BackupDependencies): RestoreS
         ...settings,
         appLock: settings.appLock === true && canAuthenticate,
         hasCompletedOnboarding: true,
-        lastBackupAt: createdAt,
       };
-      await replaceAllData(tables, { settings: restoredSettings, groupUserId }, onProgress);
+      await replaceAllData({ tables, settings: restoredSettings, groupUserId, createdAt }, onProgress);
       return true;
     },
 
     async eraseJournal() {
       if (!(await authorizeJournalAccess(dependencies, 'Erase all data'))) return false;
-      await replaceAllData({}, { settings: {}, groupUserId: null }, () => undefined);
+      await replaceAllData({ tables: {}, settings: {}, groupUserId: null, createdAt: null }, () => undefined);
       return true;
     },
 

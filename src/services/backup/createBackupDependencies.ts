@@ -1,0 +1,19 @@
+import { createBackupRepository } from '../../database/backup/createBackupRepository';
+import { createBackupStatusRepository } from '../../database/backup/createBackupStatusRepository';
+import type { AppServices } from '../../device/AppServices';
+import { createRepositoryContext } from '../createRepositoryContext';
+import type { BackupDependencies } from './BackupDependencies';
+import { createExternalStateStore, type GroupIdentityService } from './createExternalStateStore';
+
+export function createBackupDependencies(
+  services: AppServices,
+  groupService: GroupIdentityService,
+): BackupDependencies {
+  const context = createRepositoryContext(services);
+  return {
+    ...services,
+    repository: createBackupRepository(context),
+    statusRepository: createBackupStatusRepository(context),
+    externalStateStore: createExternalStateStore(services, groupService),
+  };
+}
