@@ -1,5 +1,7 @@
+import { useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
+import { invalidateResources } from '../services/queryCache';
 import { reportError } from '../services/reportError';
 import { useAppStateChange } from './useAppStateChange';
 import { useGroupService } from './useGroupService';
@@ -12,10 +14,13 @@ function reportQueueError(error: unknown): void {
 /** Sends the group queue from launch on, and at once on return to the foreground or to a network. */
 export function useGroupSync(): void {
   const groupService = useGroupService();
+  const queryClient = useQueryClient();
   const { connectivity } = useServices();
 
   useEffect(() => {
-    groupService.startSync().catch(reportQueueError);
+    groupService
+      .startSync((resources) => void invalidateResources(queryClient, resources))
+      .catch(reportQueueError);
     const unsubscribe = connectivity.subscribe((isOnline) => {
       if (isOnline) groupService.flushQueue().catch(reportQueueError);
     });
@@ -23,7 +28,7 @@ export function useGroupSync(): void {
       unsubscribe();
       groupService.stopSync();
     };
-  }, [connectivity, groupService]);
+  }, [connectivity, groupService, queryClient]);
 
   useAppStateChange((appState) => {
     if (appState === 'active') groupService.flushQueue().catch(reportQueueError);

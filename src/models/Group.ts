@@ -10,6 +10,11 @@ export type GroupAccess = 'member' | 'removed' | 'deleted';
 /** `failed` is a create or join that the server refused. */
 export type GroupStatus = GroupAccess | 'creating' | 'joining' | 'leaving' | 'failed';
 
+interface FailedAction {
+  actionId: string;
+  failure: GroupFailure;
+}
+
 export interface GroupMember {
   id: string;
   displayName: string;
@@ -39,9 +44,9 @@ export interface Group {
   newPostCount: number;
   pendingCount: number;
   failedPostCount: number;
-  /** Set when `status` is `failed`. */
-  failure: GroupFailure | null;
-  failedEdit: { actionId: string; failure: GroupFailure; request: EditPlanRequest } | null;
+  /** The refused create or join, when `status` is `failed`. */
+  failedAction: FailedAction | null;
+  failedEdit: (FailedAction & { request: EditPlanRequest }) | null;
 }
 
 export interface GroupDayActivity {
@@ -54,8 +59,7 @@ export interface GroupDayActivity {
 }
 
 export type PostDelivery =
-  | { status: 'confirmed' | 'pending' | 'removing' }
-  | { status: 'failed'; actionId: string; failure: GroupFailure };
+  { status: 'confirmed' | 'pending' | 'removing' } | ({ status: 'failed' } & FailedAction);
 
 export interface GroupPost {
   id: string;

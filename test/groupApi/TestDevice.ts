@@ -34,10 +34,7 @@ export class TestDevice {
           this.storedItems.set(key, value);
         },
       },
-      listener: {
-        onChange: () => undefined,
-        onError: (_error, message) => void this.userMessages.push(message),
-      },
+      onError: (_error, message) => void this.userMessages.push(message),
       scheduleTask: (task, delayMs) => {
         const retry = { task, delayMs };
         this.scheduledRetries.add(retry);

@@ -38,7 +38,7 @@ function toGroup(row: GroupRow): Group {
     })),
     pendingCount: 0,
     failedPostCount: 0,
-    failure: null,
+    failedAction: null,
     failedEdit: null,
   };
 }

@@ -17,7 +17,7 @@ function createEmptyGroup(id: string): Group {
     newPostCount: 0,
     pendingCount: 0,
     failedPostCount: 0,
-    failure: null,
+    failedAction: null,
     failedEdit: null,
   };
 }
@@ -81,7 +81,11 @@ function applyAction(group: Group, action: GroupAction): Group {
   switch (change.type) {
     case 'create':
     case 'join':
-      return { ...applyChange(group, action), status: 'failed', failure };
+      return {
+        ...applyChange(group, action),
+        status: 'failed',
+        failedAction: { actionId: action.id, failure },
+      };
     case 'editPlan':
       return { ...group, failedEdit: { actionId: action.id, failure, request: change.request } };
     case 'addPost':

@@ -1,8 +1,8 @@
 import { startTestServer, type TestServer } from '../../../test/groupApi/startTestServer';
 import { buildCreateGroupRequest } from '../../../test/groupApi/TestCaller';
 import { TestDevice } from '../../../test/groupApi/TestDevice';
-import { createGroupDayRepository } from '../../database/groups/GroupDayRepository';
-import { createGroupRepository } from '../../database/groups/GroupRepository';
+import { createGroupDayRepository } from '../../database/groups/createGroupDayRepository';
+import { createGroupRepository } from '../../database/groups/createGroupRepository';
 import { createPlanRepository, type PlanRepository } from '../../database/plans/createPlanRepository';
 import { createRepositoryContext } from '../createRepositoryContext';
 

@@ -1,21 +1,21 @@
-import { createGroupDayRepository } from '../../database/groups/GroupDayRepository';
-import { createGroupRepository } from '../../database/groups/GroupRepository';
+import { createGroupDayRepository } from '../../database/groups/createGroupDayRepository';
+import { createGroupRepository } from '../../database/groups/createGroupRepository';
 import type { AppServices } from '../../device/AppServices';
 import { createGroupQueueStore, type QueueStorage } from '../../stores/createGroupQueueStore';
 import { createRepositoryContext } from '../createRepositoryContext';
-import { createGroupApi } from './GroupApi';
+import { createGroupApi } from './createGroupApi';
 import { GroupApiError } from './GroupApiError';
-import { createGroupCommands, type GroupCommands } from './GroupCommands';
-import { createGroupIdentity } from './GroupIdentity';
+import { createGroupCommands, type GroupCommands } from './createGroupCommands';
+import { createGroupIdentity } from './createGroupIdentity';
 import type { GroupListener } from './GroupListener';
-import { createGroupQueries, type GroupQueries } from './GroupQueries';
-import { createGroupSync } from './GroupSync';
-import { createLocalGroupState } from './LocalGroupState';
-import { createQueueRunner, scheduleTimeout, type ScheduleTask } from './QueueRunner';
+import { createGroupQueries, type GroupQueries } from './createGroupQueries';
+import { createGroupSync } from './createGroupSync';
+import { createLocalGroupState } from './createLocalGroupState';
+import { createQueueRunner, scheduleTimeout, type ScheduleTask } from './createQueueRunner';
 
 export interface GroupService extends GroupQueries, GroupCommands {
-  /** Repairs the groups' plans and starts sending the queue. */
-  startSync(): Promise<void>;
+  /** Repairs the groups' plans and starts sending the queue. `onChange` follows every write until `stopSync`. */
+  startSync(onChange?: GroupListener['onChange']): Promise<void>;
   stopSync(): void;
   /** Tries every pending action now, and resolves when each is settled or waiting for its retry. */
   flushQueue(): Promise<void>;
@@ -29,15 +29,17 @@ export interface GroupService extends GroupQueries, GroupCommands {
 
 interface GroupServiceOptions {
   queueStorage: QueueStorage;
-  listener: GroupListener;
+  onError: GroupListener['onError'];
   scheduleTask?: ScheduleTask;
 }
 
 /** An app has one instance, since it owns the queue. Without `apiBaseUrl` it sends nothing. */
 export function createGroupService(
   services: AppServices,
-  { queueStorage, listener, scheduleTask = scheduleTimeout }: GroupServiceOptions,
+  { queueStorage, onError, scheduleTask = scheduleTimeout }: GroupServiceOptions,
 ): GroupService {
+  let changeListener: GroupListener['onChange'] | undefined;
+  const listener: GroupListener = { onError, onChange: (resources) => changeListener?.(resources) };
   const context = createRepositoryContext(services);
   const identity = createGroupIdentity(services.secureStorage, services.randomSource);
   const queue = createGroupQueueStore(queueStorage);
@@ -56,9 +58,14 @@ export function createGroupService(
     ...createGroupCommands(context, state, runner),
     flushQueue,
     getUserId: identity.findUserId,
-    stopSync: () => runner.setEnabled(false),
 
-    async startSync() {
+    stopSync() {
+      changeListener = undefined;
+      runner.setEnabled(false);
+    },
+
+    async startSync(onChange) {
+      changeListener = onChange;
       runner.setEnabled(isAvailable);
       await state.refreshPlans();
       await flushQueue();

@@ -4,7 +4,7 @@ import { getRetryDelayMs } from '../../domain/groups/queueRules';
 import type { GroupQueueStore } from '../../stores/createGroupQueueStore';
 import { GroupApiError } from './GroupApiError';
 import type { GroupListener } from './GroupListener';
-import type { GroupSync } from './GroupSync';
+import type { GroupSync } from './createGroupSync';
 
 /** Runs `task` after `delayMs`, and returns the function that cancels it. */
 export type ScheduleTask = (task: () => Promise<void>, delayMs: number) => () => void;

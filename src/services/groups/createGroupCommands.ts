@@ -1,10 +1,11 @@
 import type { AddPostRequest, CreateGroupRequest, EditPlanRequest } from '../../../contract/requests';
 import type { RepositoryContext } from '../../database/RepositoryContext';
+import { canParticipate } from '../../domain/groups/groupRules';
 import { affectsPlan, requeueActions } from '../../domain/groups/queueRules';
 import type { GroupDayKey } from '../../models/Group';
 import { groupActionSchema, type GroupAction, type GroupChange } from '../../models/GroupAction';
-import type { LocalGroupState } from './LocalGroupState';
-import type { QueueRunner } from './QueueRunner';
+import type { LocalGroupState } from './createLocalGroupState';
+import type { QueueRunner } from './createQueueRunner';
 
 /** Each method resolves once the change is stored on this device, and doesn't wait for the server. */
 export interface GroupCommands {
@@ -16,7 +17,8 @@ export interface GroupCommands {
   setDisplayName(displayName: string): Promise<void>;
   editPlan(groupId: string, request: EditPlanRequest): Promise<void>;
   setDayRead(groupId: string, dayIndex: number, isRead: boolean): Promise<void>;
-  addPost(day: GroupDayKey, content: Omit<AddPostRequest, 'id'>): Promise<void>;
+  /** Resolves with the post's id. */
+  addPost(day: GroupDayKey, content: Omit<AddPostRequest, 'id'>): Promise<string>;
   removePost(groupId: string, postId: string): Promise<void>;
   removeMember(groupId: string, memberId: string): Promise<void>;
   leaveGroup(groupId: string): Promise<void>;
@@ -70,18 +72,22 @@ export function createGroupCommands(
     },
 
     async setDisplayName(displayName) {
-      for (const { id, status, members, ownMemberId } of await state.listGroups()) {
-        const isCurrent = status === 'member' || status === 'creating' || status === 'joining';
+      for (const { id, members, ownMemberId } of (await state.listGroups()).filter(canParticipate)) {
         const isRenamed = members.find((member) => member.id === ownMemberId)?.displayName !== displayName;
-        if (isCurrent && isRenamed) await enqueueChange(id, { type: 'rename', displayName });
+        if (isRenamed) await enqueueChange(id, { type: 'rename', displayName });
       }
     },
 
     editPlan: (groupId, request) => enqueueChange(groupId, { type: 'editPlan', request }),
     setDayRead: (groupId, dayIndex, isRead) =>
       enqueueChange(groupId, { type: 'setDayRead', dayIndex, isRead }),
-    addPost: ({ groupId, dayIndex }, content) =>
-      enqueueChange(groupId, { type: 'addPost', dayIndex, request: { ...content, id: createId() } }),
+
+    async addPost({ groupId, dayIndex }, content) {
+      const id = createId();
+      await enqueueChange(groupId, { type: 'addPost', dayIndex, request: { ...content, id } });
+      return id;
+    },
+
     removePost: (groupId, postId) => enqueueChange(groupId, { type: 'removePost', postId }),
     removeMember: (groupId, memberId) => enqueueChange(groupId, { type: 'removeMember', memberId }),
     leaveGroup: (groupId) => enqueueChange(groupId, { type: 'leave' }),
@@ -92,7 +98,7 @@ export function createGroupCommands(
       ),
 
     discardAction: (groupId, actionId) =>
-      updateQueue(groupId, false, (actions) =>
+      updateQueue(groupId, true, (actions) =>
         actions.filter((action) => action.id !== actionId || !action.failure),
       ),
 

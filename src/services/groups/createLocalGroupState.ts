@@ -1,6 +1,6 @@
 import { Mutex } from 'async-mutex';
 
-import type { GroupRepository } from '../../database/groups/GroupRepository';
+import type { GroupRepository } from '../../database/groups/createGroupRepository';
 import { applyGroupActions } from '../../domain/groups/applyGroupActions';
 import type { Group } from '../../models/Group';
 import type { GroupQueueStore } from '../../stores/createGroupQueueStore';

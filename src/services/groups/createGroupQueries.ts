@@ -1,8 +1,8 @@
-import type { GroupDayRepository } from '../../database/groups/GroupDayRepository';
+import type { GroupDayRepository } from '../../database/groups/createGroupDayRepository';
 import { applyPostActions } from '../../domain/groups/applyPostActions';
 import type { Group, GroupDayActivity, GroupDayKey, GroupThread } from '../../models/Group';
 import type { GroupAction } from '../../models/GroupAction';
-import type { LocalGroupState } from './LocalGroupState';
+import type { LocalGroupState } from './createLocalGroupState';
 
 /** Reads from this device alone, with pending changes applied. */
 export interface GroupQueries {

@@ -63,7 +63,7 @@ test('fails the actions that depend on a refused create, keeps their text, and r
 test('fails a join with an unknown code and keeps the code', async () => {
   expect(await member.joinGroup('ZZZZZZ')).toMatchObject({
     status: 'failed',
-    failure: 'groupNotFound',
+    failedAction: { failure: 'groupNotFound' },
     code: 'ZZZZZZ',
   });
   expect(member.scheduledRetries.size).toBe(0);

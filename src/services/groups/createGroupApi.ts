@@ -11,7 +11,7 @@ import {
 } from '../../../contract/responses';
 import type { GroupChange } from '../../models/GroupAction';
 import { GroupApiError, rethrowRequestError } from './GroupApiError';
-import type { GroupIdentity } from './GroupIdentity';
+import type { GroupIdentity } from './createGroupIdentity';
 
 const REQUEST_TIMEOUT_MS = 10_000;
 // The first snapshot of a long-running group can be several megabytes.

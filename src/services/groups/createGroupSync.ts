@@ -3,10 +3,10 @@ import { Mutex } from 'async-mutex';
 import { FAILURE_MESSAGES } from '../../domain/groups/groupMessages';
 import { affectsPlan, failAction } from '../../domain/groups/queueRules';
 import type { GroupAction, GroupFailure } from '../../models/GroupAction';
-import type { GroupApi } from './GroupApi';
+import type { GroupApi } from './createGroupApi';
 import { GroupApiError } from './GroupApiError';
 import type { GroupListener } from './GroupListener';
-import type { LocalGroupState } from './LocalGroupState';
+import type { LocalGroupState } from './createLocalGroupState';
 
 /** Both methods reject only when a retry can succeed. */
 export interface GroupSync {

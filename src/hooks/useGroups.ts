@@ -1,0 +1,77 @@
+import { useIsFocused } from '@react-navigation/native';
+import { keepPreviousData, useMutation, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useEffect } from 'react';
+
+import { createGroupDayRepository } from '../database/groups/createGroupDayRepository';
+import type { Timestamp } from '../models/dates';
+import type { Group, GroupDayActivity, GroupDayKey, GroupThread } from '../models/Group';
+import { useGroupService } from './useGroupService';
+import { useRepository } from './useRepository';
+import { useServices } from './useServices';
+
+const meta = { reads: ['groups'] } as const;
+
+/** False in a build without a group server. */
+export function useAreGroupsAvailable(): boolean {
+  return useServices().apiBaseUrl !== null;
+}
+
+export function useGroupList(): UseQueryResult<Group[]> {
+  const groups = useGroupService();
+  return useQuery({ queryKey: ['groups', 'list'], queryFn: () => groups.listGroups(), meta });
+}
+
+export function useGroupOverview(
+  groupId: string,
+): UseQueryResult<{ group: Group; activity: GroupDayActivity[] } | null> {
+  const groups = useGroupService();
+  return useQuery({
+    queryKey: ['groups', 'overview', groupId],
+    queryFn: () => groups.findOverview(groupId),
+    meta,
+  });
+}
+
+export function useGroupThread(
+  { groupId, dayIndex }: GroupDayKey,
+  postLimit: number,
+): UseQueryResult<{ group: Group; thread: GroupThread } | null> {
+  const groups = useGroupService();
+  return useQuery({
+    queryKey: ['groups', 'thread', groupId, dayIndex, postLimit],
+    queryFn: () => groups.findThread({ groupId, dayIndex }, postLimit),
+    placeholderData: keepPreviousData,
+    meta,
+  });
+}
+
+/** The composer's stored text, read once each time the composer mounts. */
+export function useGroupDraft({ groupId, dayIndex }: GroupDayKey): UseQueryResult<string> {
+  const days = useRepository(createGroupDayRepository);
+  return useQuery({
+    queryKey: ['groups', 'draft', groupId, dayIndex],
+    queryFn: () => days.getDraft({ groupId, dayIndex }),
+    gcTime: 0,
+    meta: { reads: [] },
+  });
+}
+
+export function useSaveGroupDraft(day: GroupDayKey): (text: string) => Promise<void> {
+  const days = useRepository(createGroupDayRepository);
+  return (text) => days.saveDraft(day, text);
+}
+
+/** Records the day's posts as seen while its screen has focus. */
+export function useMarkPostsSeen(day: GroupDayKey, { posts }: GroupThread): void {
+  const days = useRepository(createGroupDayRepository);
+  const isFocused = useIsFocused();
+  const { mutate: markSeen } = useMutation({
+    mutationFn: (lastSeenAt: Timestamp) => days.markSeen(day, lastSeenAt),
+    meta: { writes: ['groups'] },
+  });
+  const newestPostTime = posts.filter(({ delivery }) => delivery.status === 'confirmed').at(-1)?.createdAt;
+
+  useEffect(() => {
+    if (isFocused && newestPostTime) markSeen(newestPostTime);
+  }, [isFocused, markSeen, newestPostTime]);
+}

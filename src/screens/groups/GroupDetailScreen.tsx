@@ -1,0 +1,91 @@
+import type { FlashListRef } from '@shopify/flash-list';
+import { useRef, useState, type ReactElement } from 'react';
+
+import { EmptyState } from '../../components/EmptyState';
+import { FloatingButton } from '../../components/FloatingButton';
+import { Screen } from '../../components/Screen';
+import { HeaderButton, ScreenHeader } from '../../components/ScreenHeader';
+import { ScreenList } from '../../components/ScreenList';
+import { getGroupTitle } from '../../domain/groups/groupMessages';
+import { canParticipate, findGroupCurrentDay } from '../../domain/groups/groupRules';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useCurrentDate } from '../../hooks/useCurrentDate';
+import { useGroupOverview } from '../../hooks/useGroups';
+import type { Group, GroupDayActivity, GroupPlanDay } from '../../models/Group';
+import type { ScreenProps } from '../../models/routes/RootStackParams';
+import { GroupDayRow } from './GroupDayRow';
+import { GroupQueryScreen } from './GroupQueryScreen';
+import { GroupSummary } from './GroupSummary';
+import { CodeChip } from './Invitation';
+import { useMarkGroupDayRead } from './useMarkGroupDayRead';
+
+function GroupDetail({ group, activity }: { group: Group; activity: GroupDayActivity[] }): ReactElement {
+  const navigation = useAppNavigation();
+  const currentDate = useCurrentDate();
+  const markDayRead = useMarkGroupDayRead(group.id);
+  const listRef = useRef<FlashListRef<GroupPlanDay>>(null);
+  const [visibleIndexes, setVisibleIndexes] = useState<number[]>([]);
+  const currentIndex = findGroupCurrentDay(group, currentDate)?.index ?? 0;
+
+  const headerActions = (
+    <>
+      <CodeChip group={group} />
+      <HeaderButton
+        icon="sliders"
+        label="Group options"
+        onPress={() => navigation.navigate('GroupOptions', { groupId: group.id })}
+      />
+    </>
+  );
+
+  return (
+    <Screen header={<ScreenHeader title={getGroupTitle(group)} actions={headerActions} />}>
+      <ScreenList
+        ref={listRef}
+        data={group.days}
+        keyExtractor={(day) => String(day.index)}
+        hasFloatingButton
+        onViewableItemsChanged={({ viewableItems }) =>
+          setVisibleIndexes(viewableItems.map(({ item }) => item.index))
+        }
+        ListHeaderComponent={<GroupSummary group={group} currentDate={currentDate} />}
+        ListEmptyComponent={
+          <EmptyState
+            icon="users"
+            title="No plan to show yet"
+            message="The group’s days appear here once you’ve joined."
+          />
+        }
+        renderItem={({ item: day }) => {
+          const dayActivity = activity[day.index];
+          if (!dayActivity) return null;
+          return (
+            <GroupDayRow
+              group={group}
+              day={day}
+              dayActivity={dayActivity}
+              currentDate={currentDate}
+              onReadChange={canParticipate(group) ? (isRead) => markDayRead(day.index, isRead) : undefined}
+            />
+          );
+        }}
+      />
+      {visibleIndexes.length > 0 && !visibleIndexes.includes(currentIndex) && (
+        <FloatingButton
+          label={group.days[currentIndex]?.date === currentDate ? 'Today' : `Day ${currentIndex + 1}`}
+          accessibilityLabel="Jump to the current day"
+          icon="calendar"
+          onPress={() => void listRef.current?.scrollToIndex({ index: currentIndex, viewPosition: 0.5 })}
+        />
+      )}
+    </Screen>
+  );
+}
+
+export function GroupDetailScreen({ route }: ScreenProps<'GroupDetail'>): ReactElement {
+  return (
+    <GroupQueryScreen query={useGroupOverview(route.params.groupId)}>
+      {(overview) => <GroupDetail {...overview} />}
+    </GroupQueryScreen>
+  );
+}

@@ -1,0 +1,82 @@
+import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { AppText } from '../../components/AppText';
+import { ButtonRow } from '../../components/ButtonRow';
+import { HeaderChip } from '../../components/HeaderChip';
+import { Sheet } from '../../components/modals/Sheet';
+import { Stack } from '../../components/Stack';
+import { SPACING } from '../../constants/dimensions';
+import { BAR_MAX_FONT_SCALE } from '../../constants/typography';
+import { formatInvitation } from '../../domain/groups/groupCodes';
+import { useShareText } from '../../hooks/useShareText';
+import type { Group } from '../../models/Group';
+
+interface InvitationProps {
+  title: string;
+  code: string;
+}
+
+/** The group's code, with the buttons that pass it on. */
+export function Invitation({ title, code }: InvitationProps): ReactElement {
+  const { copyText, shareText } = useShareText();
+  return (
+    <Stack>
+      <Stack gap="xs">
+        <AppText
+          variant="title"
+          color="primary"
+          isCentered
+          selectable
+          maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
+          style={styles.code}
+        >
+          {code}
+        </AppText>
+        <AppText variant="caption" color="textSecondary" isCentered>
+          Anyone with this code can join and read the posts.
+        </AppText>
+      </Stack>
+      <ButtonRow
+        buttons={[
+          {
+            label: 'Copy code',
+            icon: 'copy',
+            variant: 'tonal',
+            size: 'small',
+            onPress: () => copyText(code, 'Code copied'),
+          },
+          {
+            label: 'Share',
+            icon: 'share',
+            size: 'small',
+            onPress: () => shareText(formatInvitation(title, code)),
+          },
+        ]}
+      />
+    </Stack>
+  );
+}
+
+/** The code in a screen's header. It opens the invitation. */
+export function CodeChip({ group: { title, code, status } }: { group: Group }): ReactElement | null {
+  const [isOpen, setIsOpen] = useState(false);
+  if (!code || status !== 'member') return null;
+  return (
+    <>
+      <HeaderChip
+        label={code}
+        trailingIcon="share"
+        accessibilityLabel={`Invite with code ${code}`}
+        onPress={() => setIsOpen(true)}
+      />
+      {isOpen && (
+        <Sheet title="Invite your group" subtitle={title} onClose={() => setIsOpen(false)}>
+          <Invitation title={title} code={code} />
+        </Sheet>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ code: { letterSpacing: SPACING.sm, paddingLeft: SPACING.sm } });
