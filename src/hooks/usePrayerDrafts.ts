@@ -1,5 +1,5 @@
 import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
-import { useEffect, useState } from 'react';
+import { useEffect, useId, useState } from 'react';
 
 import { createPrayerDraftRepository } from '../database/prayers/createPrayerDraftRepository';
 import { createPrayerRepository } from '../database/prayers/createPrayerRepository';
@@ -37,8 +37,10 @@ function useEditorSource<Value>(
   queryFn: () => Promise<PrayerLookup<Value>>,
 ): LookupQuery<Value> {
   const [retainedLookup, setRetainedLookup] = useState<PrayerLookup<Value>>();
+  const editorId = useId();
   const { data, isError, refetch } = useQuery({
-    queryKey,
+    // Keyed per editor: autosaves do not invalidate, so another editor's entry may be outdated.
+    queryKey: [...queryKey, editorId],
     queryFn,
     enabled: !retainedLookup,
     gcTime: 0,

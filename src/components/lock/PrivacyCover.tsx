@@ -2,15 +2,14 @@ import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { LOGO_COLOR } from '../../constants/colors';
 import { SIZES, SPACING } from '../../constants/dimensions';
 import { createThemedStyles } from '../../hooks/createThemedStyles';
-import { useAppTheme } from '../../hooks/useAppTheme';
 import { SheafMark } from '../SheafMark';
 
 /** An opaque layer with the Sheaf mark, over the whole app. */
 export function PrivacyCover({ children }: { children?: ReactNode }): ReactElement {
   const styles = useStyles();
-  const { colors } = useAppTheme();
   const insets = useSafeAreaInsets();
   return (
     <View
@@ -19,7 +18,7 @@ export function PrivacyCover({ children }: { children?: ReactNode }): ReactEleme
     >
       <ScrollView bounces={false} contentContainerStyle={styles.content}>
         <View style={styles.mark}>
-          <SheafMark size={SIZES.heroTile} color={colors.onHeader} />
+          <SheafMark size={SIZES.heroTile} color={LOGO_COLOR} />
         </View>
         {children}
       </ScrollView>

@@ -35,11 +35,14 @@ export function formatTimeOfDay(time: TimeOfDay): string {
   return format(toReferenceDate(time), 'h:mm a');
 }
 
-/** `Every day`, `Weekdays`, `Sundays`, `Mon, Wed, Fri`. */
+/** `Every day`, `Weekdays`, `Sundays`, `Mon to Thu`, `Mon, Wed, Fri`. */
 export function formatWeekdays(weekdays: readonly number[]): string {
   const names = WEEKDAY_NAMES.filter((_name, weekday) => weekdays.includes(weekday));
   if (names.length === 1) return `${names.join('')}s`;
-  return WEEKDAY_SET_NAMES[weekdays.join('')] ?? names.map((name) => name.slice(0, 3)).join(', ');
+  const shortNames = names.map((name) => name.slice(0, 3));
+  const isRange = names.length > 2 && Math.max(...weekdays) - Math.min(...weekdays) < names.length;
+  const listedNames = isRange ? `${shortNames[0]} to ${shortNames.at(-1)}` : shortNames.join(', ');
+  return WEEKDAY_SET_NAMES[weekdays.join('')] ?? listedNames;
 }
 
 /** `Every day at 7:00 AM`. */

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { HeaderButton } from '../../components/ScreenHeader';
+import { HeaderChip } from '../../components/HeaderChip';
 import { lockPrivatePrayers, useIsPrivateUnlocked } from '../../hooks/usePrivateUnlock';
 import { showSnackbar } from '../../stores/snackbarStore';
 
@@ -11,5 +11,7 @@ function lockNow(): void {
 
 /** A header button that is present only while private prayers are unlocked. */
 export function LockNowButton(): ReactElement | null {
-  return useIsPrivateUnlocked() ? <HeaderButton icon="unlock" label="Lock now" onPress={lockNow} /> : null;
+  return useIsPrivateUnlocked() ? (
+    <HeaderChip trailingIcon="lock" label="Lock now" onPress={lockNow} />
+  ) : null;
 }

@@ -1,59 +1,21 @@
 import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
-import { ProgressBar } from '../../components/ProgressBar';
 import { QueryView } from '../../components/QueryView';
 import { Screen, ScreenFooter } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { ScrollContent } from '../../components/ScrollContent';
-import { Row, Stack } from '../../components/Stack';
-import { SPACING } from '../../constants/dimensions';
-import { formatLastPrayed } from '../../domain/prayers/prayerCaptions';
+import { Row } from '../../components/Stack';
 import { formatCount } from '../../domain/text/formatText';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useCurrentDate } from '../../hooks/useCurrentDate';
 import { useSetPrayed } from '../../hooks/usePrayerLogs';
-import { usePrayer, usePrayerQueue } from '../../hooks/usePrayers';
-import type { CalendarDate } from '../../models/dates';
-import { PrayerText } from './PrayerText';
+import { usePrayerQueue } from '../../hooks/usePrayers';
+import { PrayThroughStep } from './PrayThroughStep';
 
 type Outcome = 'prayed' | 'skipped';
-
-interface CurrentPrayerProps {
-  prayerId: string;
-  completedCount: number;
-  totalCount: number;
-  currentDate: CalendarDate;
-}
-
-function CurrentPrayer({
-  prayerId,
-  completedCount,
-  totalCount,
-  currentDate,
-}: CurrentPrayerProps): ReactElement {
-  const query = usePrayer(prayerId);
-  return (
-    <ScrollContent contentStyle={styles.content}>
-      <Stack gap="sm">
-        <ProgressBar label="Progress through your list" fraction={completedCount / totalCount} />
-        <AppText variant="caption" color="textSecondary" aria-live="polite">
-          {completedCount + 1} of {totalCount}
-        </AppText>
-      </Stack>
-      <QueryView query={query} layout="inline">
-        {(lookup) =>
-          lookup.status === 'found' && (
-            <PrayerText prayer={lookup.value} caption={formatLastPrayed(lookup.value, currentDate)} />
-          )
-        }
-      </QueryView>
-    </ScrollContent>
-  );
-}
 
 function ClosingMessage({ prayedCount }: { prayedCount: number }): ReactElement {
   const navigation = useAppNavigation();
@@ -116,7 +78,7 @@ export function PrayThroughScreen(): ReactElement {
       <QueryView query={queueQuery} layout="text">
         {() =>
           prayerId ? (
-            <CurrentPrayer
+            <PrayThroughStep
               key={prayerId}
               prayerId={prayerId}
               completedCount={queue.length - remainingIds.length}
@@ -132,4 +94,4 @@ export function PrayThroughScreen(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ content: { gap: SPACING.xl }, mainButton: { flex: 1 } });
+const styles = StyleSheet.create({ mainButton: { flex: 1 } });

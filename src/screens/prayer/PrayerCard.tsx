@@ -39,7 +39,6 @@ function PrayButton({ prayer, currentDate }: PrayerCardProps): ReactElement {
 export function PrayerCard({ prayer, currentDate }: PrayerCardProps): ReactElement {
   const navigation = useAppNavigation();
   const caption = formatPrayerCaption(prayer, currentDate);
-  const isActive = prayer.status === 'active';
   return (
     <Card style={styles.card}>
       <AppPressable
@@ -60,9 +59,8 @@ export function PrayerCard({ prayer, currentDate }: PrayerCardProps): ReactEleme
             {caption}
           </AppText>
         </Stack>
-        {!isActive && <Icon name="chevron-right" />}
       </AppPressable>
-      {isActive && <PrayButton prayer={prayer} currentDate={currentDate} />}
+      {prayer.status === 'active' && <PrayButton prayer={prayer} currentDate={currentDate} />}
     </Card>
   );
 }

@@ -1,10 +1,8 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 
-import { Button } from '../../components/Button';
+import type { ButtonProps } from '../../components/Button';
+import { ButtonRow } from '../../components/ButtonRow';
 import { ScreenFooter } from '../../components/Screen';
-import { Row } from '../../components/Stack';
-import { SPACING } from '../../constants/dimensions';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { usePrayerActions } from '../../hooks/usePrayerActions';
 import { useSetPrayed } from '../../hooks/usePrayerLogs';
@@ -21,39 +19,29 @@ export function PrayerDetailFooter({ prayer, currentDate }: PrayerDetailFooterPr
   const { reopenPrayer } = usePrayerActions(prayer);
   const { mutate: setPrayed } = useSetPrayed();
   const isPrayed = prayer.lastPrayedDate === currentDate;
+
+  const answerButton: ButtonProps = {
+    variant: 'accent',
+    icon: 'sun',
+    label: prayer.status === 'answered' ? 'Edit answer' : 'Record answer',
+    onPress: () => navigation.navigate('PrayerAnswer', { prayerId: prayer.id }),
+  };
+  const prayButton: ButtonProps = {
+    ...(isPrayed
+      ? { variant: 'tonal', icon: 'check', label: 'Prayed today', accessibilityLabel: 'Prayed today. Undo' }
+      : { icon: 'heart', label: 'I prayed today' }),
+    onPress: () => setPrayed({ prayerId: prayer.id, day: currentDate, isPrayed: !isPrayed }),
+  };
+  const reopenButton: ButtonProps = {
+    variant: 'tonal',
+    icon: 'rotate-ccw',
+    label: 'Reopen',
+    onPress: reopenPrayer,
+  };
+
   return (
     <ScreenFooter>
-      <Row isWrapping>
-        <Button
-          variant="accent"
-          icon="sun"
-          label={prayer.status === 'answered' ? 'Edit answer' : 'Record answer'}
-          onPress={() => navigation.navigate('PrayerAnswer', { prayerId: prayer.id })}
-          style={styles.button}
-        />
-        {prayer.status === 'active' ? (
-          <Button
-            variant={isPrayed ? 'tonal' : 'primary'}
-            icon={isPrayed ? 'check' : 'heart'}
-            label={isPrayed ? 'Prayed today' : 'I prayed today'}
-            accessibilityLabel={isPrayed ? 'Prayed today. Undo' : undefined}
-            onPress={() => setPrayed({ prayerId: prayer.id, day: currentDate, isPrayed: !isPrayed })}
-            style={styles.button}
-          />
-        ) : (
-          <Button
-            variant="tonal"
-            icon="rotate-ccw"
-            label="Reopen"
-            onPress={reopenPrayer}
-            style={styles.button}
-          />
-        )}
-      </Row>
+      <ButtonRow buttons={[answerButton, prayer.status === 'active' ? prayButton : reopenButton]} />
     </ScreenFooter>
   );
 }
-
-const styles = StyleSheet.create({
-  button: { flexGrow: 1, maxWidth: '100%', paddingHorizontal: SPACING.md },
-});

@@ -8,8 +8,7 @@ import { ReminderGroup } from '../../components/reminders/ReminderGroup';
 import { Screen } from '../../components/Screen';
 import { HeaderButton, ScreenHeader } from '../../components/ScreenHeader';
 import { ScrollContent } from '../../components/ScrollContent';
-import { formatRecentDate } from '../../domain/dates/formatDates';
-import { formatAnsweredDate } from '../../domain/prayers/prayerCaptions';
+import { formatAnsweredDate, formatPastDate } from '../../domain/prayers/prayerCaptions';
 import { formatCount, joinCaption } from '../../domain/text/formatText';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useCurrentDate } from '../../hooks/useCurrentDate';
@@ -63,7 +62,7 @@ function PrayerDetail({ prayer }: { prayer: Prayer }): ReactElement {
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const caption = joinCaption(
     prayer.status === 'archived' && 'Archived',
-    `Since ${formatRecentDate(prayer.date, currentDate)}`,
+    `Since ${formatPastDate(prayer.date, currentDate)}`,
     prayer.prayedDayCount > 0 && `Prayed ${formatCount(prayer.prayedDayCount, 'day')}`,
   );
   const headerActions = (

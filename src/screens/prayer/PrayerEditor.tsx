@@ -85,9 +85,11 @@ export function PrayerEditor({
           maxLength={MAX_TITLE_LENGTH}
           autoFocus={getPrayerTitle(initialContent) === ''}
           returnKeyType="next"
-          submitBehavior="submit"
+          multiline
+          scrollEnabled={false}
+          submitBehavior="blurAndSubmit"
           onSubmitEditing={() => bodyInputRef.current?.focus()}
-          onChangeText={(title) => changeContent({ title })}
+          onChangeText={(title) => changeContent({ title: title.replace(/\n/g, ' ') })}
           style={styles.title}
         />
         <AppTextInput
