@@ -1,4 +1,5 @@
 import type { Timestamp } from './dates';
+import type { NoteSummary } from './Note';
 
 export interface Series {
   id: string;
@@ -8,4 +9,9 @@ export interface Series {
 
 export interface SeriesSummary extends Series {
   noteCount: number;
+}
+
+export interface SeriesDetail extends Series {
+  /** In date order. */
+  notes: NoteSummary[];
 }

@@ -23,7 +23,17 @@ export interface NotePage {
 export interface NoteListRepository {
   /** Saved notes and never-saved drafts, newest first. A null `folderId` lists every folder. */
   listNotes(folderId: string | null, cursor?: NoteCursor | null): Promise<NotePage>;
+  /** Saved notes that are in no series, newest first. */
+  listUngroupedNotes(cursor?: NoteCursor | null): Promise<NotePage>;
   getRecentValues(): Promise<RecentNoteValues>;
+}
+
+function toPage(rows: SummaryRow[]): NotePage {
+  const lastRow = rows[PAGE_SIZE - 1];
+  return {
+    notes: rows.map(toNoteSummary),
+    nextCursor: lastRow ? { date: lastRow.date, createdAt: lastRow.createdAt, id: lastRow.id } : null,
+  };
 }
 
 export function createNoteListRepository({ database }: RepositoryContext): NoteListRepository {
@@ -43,11 +53,19 @@ export function createNoteListRepository({ database }: RepositoryContext): NoteL
          LIMIT ${PAGE_SIZE}`,
         { ...(cursor ?? FIRST_CURSOR), folderId },
       );
-      const lastRow = rows[PAGE_SIZE - 1];
-      return {
-        notes: rows.map(toNoteSummary),
-        nextCursor: lastRow ? { date: lastRow.date, createdAt: lastRow.createdAt, id: lastRow.id } : null,
-      };
+      return toPage(rows);
+    },
+
+    async listUngroupedNotes(cursor) {
+      const rows = await database.getAll<SummaryRow>(
+        `SELECT ${SUMMARY_COLUMNS}
+         FROM notes
+         WHERE series_id IS NULL AND deleted_at IS NULL AND (date, created_at, id) < (:date, :createdAt, :id)
+         ORDER BY date DESC, created_at DESC, id DESC
+         LIMIT ${PAGE_SIZE}`,
+        cursor ?? FIRST_CURSOR,
+      );
+      return toPage(rows);
     },
 
     async getRecentValues() {

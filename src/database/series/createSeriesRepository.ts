@@ -1,6 +1,5 @@
 import type { SqlExecutor } from '../../device/SqlDatabase';
-import type { NoteSummary } from '../../models/Note';
-import type { Series, SeriesSummary } from '../../models/Series';
+import type { Series, SeriesDetail, SeriesSummary } from '../../models/Series';
 import { SUMMARY_COLUMNS, toNoteSummary, type SummaryRow } from '../notes/noteRows';
 import type { RepositoryContext } from '../RepositoryContext';
 
@@ -9,8 +8,7 @@ export const SERIES_PAGE_SIZE = 20;
 export interface SeriesRepository {
   /** Newest first. */
   listSeries(offset: number): Promise<SeriesSummary[]>;
-  /** `notes` are in date order. */
-  getSeries(seriesId: string): Promise<(Series & { notes: NoteSummary[] }) | null>;
+  getSeries(seriesId: string): Promise<SeriesDetail | null>;
   /** Resolves to the new series' id. */
   createSeries(title: string, noteIds: string[]): Promise<string>;
   renameSeries(seriesId: string, title: string): Promise<void>;

@@ -13,7 +13,10 @@ export type NoteRoutes = {
         insertedRefs?: VerseRef[];
       }
     | undefined;
-  NoteDetail: { noteId: string };
+  /** `isJustSaved` makes the screen offer the series and folder suggestions. */
+  NoteDetail: { noteId: string; isJustSaved?: boolean };
+  SeriesList: undefined;
+  SeriesNotePicker: { seriesId: string };
   SeriesDetail: { seriesId: string };
   DeletedItems: undefined;
 };

@@ -1,0 +1,53 @@
+import { useMutation, useQuery, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
+import { useEffect } from 'react';
+
+import { createTrashRepository } from '../database/trash/createTrashRepository';
+import type { TrashedItem, TrashKey } from '../models/TrashedItem';
+import { showSnackbar } from '../stores/snackbarStore';
+import { useCurrentDate } from './useCurrentDate';
+import { useRepository } from './useRepository';
+
+const RESOURCES = ['notes', 'prayers'] as const;
+// Trashing a prayer also ends its reminders.
+const MUTATION_META = { writes: [...RESOURCES, 'reminders'] } as const;
+
+export function useTrashedItems(): UseQueryResult<TrashedItem[]> {
+  const repository = useRepository(createTrashRepository);
+  return useQuery({ queryKey: ['trash'], meta: { reads: RESOURCES }, queryFn: () => repository.listItems() });
+}
+
+export function useRestoreItem(): UseMutationResult<void, Error, TrashKey> {
+  const repository = useRepository(createTrashRepository);
+  return useMutation({ mutationFn: (item) => repository.restoreItem(item), meta: MUTATION_META });
+}
+
+/** Moves a note or prayer to the trash, and offers Undo. */
+export function useTrashItem(): UseMutationResult<void, Error, TrashKey> {
+  const repository = useRepository(createTrashRepository);
+  const { mutate: restoreItem } = useRestoreItem();
+  return useMutation({
+    mutationFn: (item) => repository.trashItem(item),
+    meta: MUTATION_META,
+    onSuccess: (_result, item) =>
+      showSnackbar({
+        message: `${item.kind === 'note' ? 'Note' : 'Prayer'} moved to the trash`,
+        action: { label: 'Undo', onPress: () => restoreItem(item) },
+      }),
+  });
+}
+
+export function useDeleteItems(): UseMutationResult<void, Error, TrashKey[]> {
+  const repository = useRepository(createTrashRepository);
+  return useMutation({ mutationFn: (items) => repository.deleteItems(items), meta: MUTATION_META });
+}
+
+/** Deletes expired items at launch and on each new day. */
+export function useTrashPurge(): void {
+  const repository = useRepository(createTrashRepository);
+  const currentDate = useCurrentDate();
+  const { mutate: purgeItems } = useMutation({
+    mutationFn: () => repository.purgeExpiredItems(),
+    meta: { errorMessage: 'Old items in the trash couldn’t be cleared. Sheaf will try again later.' },
+  });
+  useEffect(() => purgeItems(), [purgeItems, currentDate]);
+}
