@@ -2,6 +2,7 @@ import { registerRootComponent } from 'expo';
 import { Suspense, use, type ReactElement } from 'react';
 
 import { App } from '../src/App';
+import './preview.css';
 import { createDevServices } from './createDevServices';
 import { preparePreview } from './preparePreview';
 

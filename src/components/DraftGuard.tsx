@@ -1,12 +1,14 @@
 import { usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
+import { SPACING } from '../constants/dimensions';
 import { useAppNavigation } from '../hooks/useAppNavigation';
 import type { DraftAutosave } from '../hooks/useDraftAutosave';
 import { ConfirmSheet } from './modals/ConfirmSheet';
 import { Notice } from './Notice';
 
-/** Shows a failed draft write, and holds back leaving the screen until the draft is written. */
+/** Shows a failed draft write, and holds back leaving the screen until the draft is written. Place it above the scrolling content. */
 export function DraftGuard({ autosave }: { autosave: DraftAutosave }): ReactElement {
   const navigation = useAppNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
@@ -28,10 +30,12 @@ export function DraftGuard({ autosave }: { autosave: DraftAutosave }): ReactElem
   return (
     <>
       {autosave.status === 'failed' && (
-        <Notice
-          tone="error"
-          message="Your latest changes aren’t saved yet. They’re still here, and Sheaf will keep trying. Your phone may be out of space."
-        />
+        <View style={styles.notice}>
+          <Notice
+            tone="error"
+            message="Your latest changes aren’t saved yet. They’re still here, and Sheaf will keep trying. Your phone may be out of space."
+          />
+        </View>
       )}
       {blockedAction && (
         <ConfirmSheet
@@ -47,3 +51,5 @@ export function DraftGuard({ autosave }: { autosave: DraftAutosave }): ReactElem
     </>
   );
 }
+
+const styles = StyleSheet.create({ notice: { margin: SPACING.sm } });

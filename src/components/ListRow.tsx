@@ -14,8 +14,10 @@ export interface ListRowProps {
   icon?: IconName;
   tone?: IconTileTone;
   onPress?(): void;
-  /** Makes the row a radio button, with a check mark when true. */
+  /** Makes the row a `selectionRole`, with a check mark when true. */
   isSelected?: boolean;
+  selectionRole?: 'radio' | 'checkbox';
+  titleLineCount?: number;
   /** Replaces the chevron. It lies outside the row's own button, so it may be a control. */
   trailing?: ReactNode;
   hasChevron?: boolean;
@@ -29,6 +31,8 @@ export function ListRow({
   tone,
   onPress,
   isSelected,
+  selectionRole = 'radio',
+  titleLineCount = 3,
   trailing,
   hasChevron = onPress !== undefined && isSelected === undefined && !trailing,
   isDisabled,
@@ -37,7 +41,11 @@ export function ListRow({
     <>
       {icon && <IconTile icon={icon} tone={tone} />}
       <Stack gap="none" isFlexible>
-        <AppText variant="bodyStrong" color={tone === 'error' ? 'error' : 'text'} numberOfLines={3}>
+        <AppText
+          variant="bodyStrong"
+          color={tone === 'error' ? 'error' : 'text'}
+          numberOfLines={titleLineCount}
+        >
           {title}
         </AppText>
         {subtitle ? (
@@ -46,7 +54,8 @@ export function ListRow({
           </AppText>
         ) : null}
       </Stack>
-      {isSelected && <Icon name="check" color="primary" />}
+      {isSelected && <Icon name={selectionRole === 'radio' ? 'check' : 'check-circle'} color="primary" />}
+      {isSelected === false && selectionRole === 'checkbox' && <Icon name="circle" color="outline" />}
       {hasChevron && <Icon name="chevron-right" />}
     </>
   );
@@ -55,7 +64,7 @@ export function ListRow({
     <Row style={styles.row}>
       {onPress ? (
         <AppPressable
-          role={isSelected === undefined ? 'button' : 'radio'}
+          role={isSelected === undefined ? 'button' : selectionRole}
           aria-checked={isSelected}
           aria-label={subtitle ? `${title}, ${subtitle}` : title}
           disabled={isDisabled}

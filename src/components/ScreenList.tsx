@@ -6,11 +6,17 @@ import { useKeyboardState } from 'react-native-keyboard-controller';
 import { SIZES, SPACING } from '../constants/dimensions';
 import { useContentPadding } from './useContentPadding';
 
+export interface PagedQuery {
+  hasNextPage: boolean;
+  isFetching: boolean;
+  fetchNextPage(): unknown;
+}
+
 interface ScreenListProps<Item> extends FlashListProps<Item> {
   ref?: Ref<FlashListRef<Item>>;
   hasFloatingButton?: boolean;
   /** An infinite query, whose next page is fetched near the end of the list. */
-  pagedQuery?: { hasNextPage: boolean; isFetching: boolean; fetchNextPage(): unknown };
+  pagedQuery?: PagedQuery;
 }
 
 function ItemGap(): ReactElement {

@@ -1,0 +1,46 @@
+import { useState, type ReactElement } from 'react';
+
+import { MissingItem } from '../../components/MissingItem';
+import { QueryView } from '../../components/QueryView';
+import { Screen } from '../../components/Screen';
+import { HeaderButton, ScreenHeader } from '../../components/ScreenHeader';
+import { useNote } from '../../hooks/useNote';
+import type { ScreenProps } from '../../models/routes/RootStackParams';
+import { NoteMenu } from './detail/NoteMenu';
+import { NoteReadingView } from './detail/NoteReadingView';
+import { SuggestionPrompt } from './detail/SuggestionPrompt';
+
+export function NoteDetailScreen({ navigation, route }: ScreenProps<'NoteDetail'>): ReactElement {
+  const { noteId, isJustSaved } = route.params;
+  const noteQuery = useNote(noteId);
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
+  const openEditor = (): void => navigation.navigate('NoteEditor', { noteId }, { pop: true });
+
+  const actions = noteQuery.data && (
+    <>
+      <HeaderButton icon="edit-2" label="Edit" onPress={openEditor} />
+      <HeaderButton icon="more-vertical" label="More" onPress={() => setIsMenuOpen(true)} />
+      <NoteMenu note={noteQuery.data} isOpen={isMenuOpen} onClose={() => setIsMenuOpen(false)} />
+    </>
+  );
+
+  return (
+    <Screen background="surface" header={<ScreenHeader actions={actions} />}>
+      <QueryView query={noteQuery} layout="text">
+        {(note) =>
+          note ? (
+            <NoteReadingView note={note} onEdit={openEditor} />
+          ) : (
+            <MissingItem
+              title="This note was deleted"
+              message="You can restore it from the trash, in Settings."
+            />
+          )
+        }
+      </QueryView>
+      {isJustSaved && (
+        <SuggestionPrompt noteId={noteId} onDone={() => navigation.setParams({ isJustSaved: false })} />
+      )}
+    </Screen>
+  );
+}

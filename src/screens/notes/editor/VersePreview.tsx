@@ -1,0 +1,50 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { AppText } from '../../../components/AppText';
+import { VerseText } from '../../../components/bible/VerseText';
+import { Button } from '../../../components/Button';
+import { Card } from '../../../components/Card';
+import { Row } from '../../../components/Stack';
+import { SPACING } from '../../../constants/dimensions';
+import { usePassage } from '../../../hooks/useScripture';
+import type { Passage } from '../../../models/BibleVerse';
+import type { VerseRef } from '../../../models/VerseRef';
+
+interface VersePreviewProps {
+  refs: VerseRef[];
+  onInsert(passage: Passage): void;
+  onOpen(): void;
+}
+
+/** The text of the reference at the caret. */
+export function VersePreview({ refs, onInsert, onOpen }: VersePreviewProps): ReactElement | null {
+  const { data: passage, isError } = usePassage(refs);
+  if (!passage && !isError) return null;
+  return (
+    <Card tone="primary" style={styles.card}>
+      <Row gap="none" style={styles.titleRow}>
+        <AppText variant="captionStrong" color="primary" numberOfLines={1} style={styles.title}>
+          {passage?.label ?? 'This verse couldn’t be loaded'}
+        </AppText>
+        {passage?.text ? (
+          <Button label="Insert" variant="link" size="small" onPress={() => onInsert(passage)} />
+        ) : null}
+        <Button label="Open" variant="link" size="small" onPress={onOpen} />
+      </Row>
+      {passage && <VerseText content={passage} variant="excerpt" numberOfLines={2} />}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    gap: 0,
+    margin: SPACING.sm,
+    paddingTop: 0,
+    paddingBottom: SPACING.md,
+    paddingHorizontal: SPACING.md,
+  },
+  titleRow: { marginRight: -SPACING.md, marginBottom: -SPACING.sm },
+  title: { flex: 1 },
+});
