@@ -3,23 +3,17 @@ import { useMutation, useQuery, type UseMutationResult, type UseQueryResult } fr
 import { createBackupStatusRepository } from '../database/backup/createBackupStatusRepository';
 import type { ProgressListener } from '../models/Backup';
 import type { Timestamp } from '../models/dates';
-import type { BackupDependencies } from '../services/backup/BackupDependencies';
 import { createBackupDependencies } from '../services/backup/createBackupDependencies';
 import { createBackupService, type CreatedBackup } from '../services/backup/createBackupService';
 import { isJournalProtected } from '../services/backup/journalAuthorization';
 import { useAuthenticationMethod } from './useAuthentication';
 import { useCurrentDate } from './useCurrentDate';
-import { useGroupService } from './useGroupService';
 import { useRepository } from './useRepository';
 import { useServices } from './useServices';
 
 export interface BackupRequest {
   destination: 'directory' | 'shareSheet';
   password: string;
-}
-
-export function useBackupDependencies(): BackupDependencies {
-  return createBackupDependencies(useServices(), useGroupService());
 }
 
 export function useLastBackupTime(): UseQueryResult<Timestamp | null> {
@@ -48,7 +42,7 @@ export function useBackupReminder(): { isDue: boolean; dismissReminder(): void }
 
 /** True when backup, restore and erase need an authentication that this phone can't perform. */
 export function useIsPasscodeMissing(): boolean {
-  const dependencies = useBackupDependencies();
+  const dependencies = createBackupDependencies(useServices());
   const method = useAuthenticationMethod();
   const query = useQuery({
     queryKey: ['backup', 'isProtected'],
@@ -62,7 +56,7 @@ export function useIsPasscodeMissing(): boolean {
 export function useCreateBackup(
   onProgress: ProgressListener,
 ): UseMutationResult<CreatedBackup | null, Error, BackupRequest> {
-  const dependencies = useBackupDependencies();
+  const dependencies = createBackupDependencies(useServices());
   return useMutation({
     mutationFn: ({ destination, password }: BackupRequest) => {
       const { saveBackup, shareBackup } = createBackupService(dependencies);

@@ -2,6 +2,7 @@ import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 
 import { BackupError } from '../domain/backup/BackupError';
 import type { BackupContent, ProgressListener } from '../models/Backup';
+import { createBackupDependencies } from '../services/backup/createBackupDependencies';
 import {
   createRestoreService,
   type PickedBackup,
@@ -9,13 +10,13 @@ import {
 } from '../services/backup/createRestoreService';
 import { restartApp } from '../stores/launchStore';
 import { showSnackbar } from '../stores/snackbarStore';
-import { useBackupDependencies } from './useBackup';
+import { useServices } from './useServices';
 
 // The screens show each failure, and the cache must not keep a password or a decrypted journal.
 const MUTATION_OPTIONS = { gcTime: 0, meta: { errorMessage: null } };
 
 function useRestoreService(): RestoreService {
-  return createRestoreService(useBackupDependencies());
+  return createRestoreService(createBackupDependencies(useServices()));
 }
 
 function useJournalReplacement<Variables>(

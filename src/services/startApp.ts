@@ -5,13 +5,14 @@ import { prepareJournalDatabase } from '../database/prepareJournalDatabase';
 import type { AppServices } from '../device/AppServices';
 import { loadReaderState } from '../stores/readerStore';
 import { loadSettings } from '../stores/settingsStore';
-import { completePendingRestore } from './backup/completePendingRestore';
+import { createBackupDependencies } from './backup/createBackupDependencies';
+import { createRestoreService } from './backup/createRestoreService';
 import { reportError } from './reportError';
 
 async function openJournal(services: AppServices): Promise<void> {
   await Promise.all([loadSettings(), loadReaderState()]);
   await prepareJournalDatabase(services.journalDatabase);
-  await completePendingRestore(services);
+  await createRestoreService(createBackupDependencies(services)).applyPendingState();
 }
 
 /** Does what the first screen needs. The bundled texts open on first use. */

@@ -1,5 +1,5 @@
-import { createGroupDayRepository } from '../../src/database/groups/GroupDayRepository';
-import { createGroupRepository } from '../../src/database/groups/GroupRepository';
+import { createGroupDayRepository } from '../../src/database/groups/createGroupDayRepository';
+import { createGroupRepository } from '../../src/database/groups/createGroupRepository';
 import type { RepositoryContext } from '../../src/database/RepositoryContext';
 
 /** Stores a joined group as a poll would, with a hidden member and a draft. */

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { AppText } from '../../components/AppText';
+import { DisplayNameRow } from '../../components/groups/DisplayNameRow';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
 import { AppLockRow } from '../../components/lock/AppLockRow';
@@ -12,6 +13,7 @@ import { useSettingsStore } from '../../stores/settingsStore';
 import { AppearanceRow } from './AppearanceRow';
 import { useLastBackupCaption } from './backup/useLastBackupCaption';
 import { BibleVersionRow } from './BibleVersionRow';
+import { WordOfDayRow } from './WordOfDayRow';
 
 export function SettingsScreen(): ReactElement {
   const { navigate } = useAppNavigation();
@@ -56,15 +58,17 @@ export function SettingsScreen(): ReactElement {
           <ListRow
             icon="bell"
             title="Reminders"
-            subtitle="Word of the day, prayers and plans"
+            subtitle="Times for prayers and plans"
             onPress={() => navigate('Reminders')}
           />
+          <WordOfDayRow />
           <ListRow
             icon="slash"
             title="Apps to block"
             subtitle="While you study"
             onPress={() => navigate('BlockedApps')}
           />
+          <DisplayNameRow />
         </ListGroup>
 
         <ListGroup label="Sheaf">

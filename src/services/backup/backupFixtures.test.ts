@@ -21,9 +21,9 @@ beforeEach(async () => {
 
 afterEach(() => rmSync(temporaryDirectory, { recursive: true }));
 
-test('opens the version 1 journal', async () => {
+test('lists the notes and the draft of the version 1 journal', async () => {
   const { notes } = await createNoteListRepository(upgradedPhone).listNotes(null);
-  expect(notes.map((note) => note.title).sort()).toEqual(['Alive to God', 'Peace with God']);
+  expect(notes.map((note) => note.title).sort()).toEqual(['Alive to God', 'Peace with God', 'Unfinished']);
 });
 
 test('restores the version 1 backup to the rows of the migrated version 1 journal', async () => {

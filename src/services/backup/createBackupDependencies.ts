@@ -3,17 +3,14 @@ import { createBackupStatusRepository } from '../../database/backup/createBackup
 import type { AppServices } from '../../device/AppServices';
 import { createRepositoryContext } from '../createRepositoryContext';
 import type { BackupDependencies } from './BackupDependencies';
-import { createExternalStateStore, type GroupIdentityService } from './createExternalStateStore';
+import { createExternalStateStore } from './createExternalStateStore';
 
-export function createBackupDependencies(
-  services: AppServices,
-  groupService: GroupIdentityService,
-): BackupDependencies {
+export function createBackupDependencies(services: AppServices): BackupDependencies {
   const context = createRepositoryContext(services);
   return {
     ...services,
     repository: createBackupRepository(context),
     statusRepository: createBackupStatusRepository(context),
-    externalStateStore: createExternalStateStore(services, groupService),
+    externalStateStore: createExternalStateStore(services),
   };
 }

@@ -3,16 +3,12 @@ import { settingsSchema } from '../../models/Settings';
 import { dispatchLockEvent } from '../../stores/lockStore';
 import { resetReaderState } from '../../stores/readerStore';
 import { updateSettings, useSettingsStore } from '../../stores/settingsStore';
-import type { GroupService } from '../groups/createGroupService';
+import { getGroupService } from '../groups/getGroupService';
 import type { ExternalStateStore } from './BackupDependencies';
 
-export type GroupIdentityService = Pick<GroupService, 'getUserId' | 'resetGroups'>;
-
-export function createExternalStateStore(
-  services: AppServices,
-  groupService: GroupIdentityService,
-): ExternalStateStore {
+export function createExternalStateStore(services: AppServices): ExternalStateStore {
   const { appBlocker, notificationScheduler } = services;
+  const groupService = getGroupService(services);
 
   // The launch that follows schedules the restored reminders.
   async function clearNotifications(): Promise<void> {
