@@ -7,3 +7,8 @@ textarea {
 * {
   scrollbar-width: none;
 }
+
+/* A browser would scroll a sheet's container to a field that takes focus while the sheet slides in. */
+[role='dialog'] > div > div {
+  overflow: clip !important;
+}

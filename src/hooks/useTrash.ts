@@ -3,7 +3,7 @@ import { useEffect } from 'react';
 
 import { createTrashRepository } from '../database/trash/createTrashRepository';
 import type { TrashedItem, TrashKey } from '../models/TrashedItem';
-import { showSnackbar } from '../stores/snackbarStore';
+import { hideSnackbar, showSnackbar } from '../stores/snackbarStore';
 import { useCurrentDate } from './useCurrentDate';
 import { useRepository } from './useRepository';
 
@@ -38,7 +38,12 @@ export function useTrashItem(): UseMutationResult<void, Error, TrashKey> {
 
 export function useDeleteItems(): UseMutationResult<void, Error, TrashKey[]> {
   const repository = useRepository(createTrashRepository);
-  return useMutation({ mutationFn: (items) => repository.deleteItems(items), meta: MUTATION_META });
+  return useMutation({
+    mutationFn: (items) => repository.deleteItems(items),
+    meta: MUTATION_META,
+    // An Undo that is still showing could no longer restore its item.
+    onSuccess: hideSnackbar,
+  });
 }
 
 /** Deletes expired items at launch and on each new day. */

@@ -16,12 +16,7 @@ function getLineEnd(text: string, index: number): number {
 }
 
 /** Replaces the range with `insertion`, and puts the caret after it. */
-export function replaceRange(
-  text: string,
-  startIndex: number,
-  endIndex: number,
-  insertion: string,
-): TextState {
+function replaceRange(text: string, startIndex: number, endIndex: number, insertion: string): TextState {
   return {
     text: text.slice(0, startIndex) + insertion + text.slice(endIndex),
     caretIndex: startIndex + insertion.length,

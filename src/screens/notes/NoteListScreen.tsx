@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 
+import { BackupReminder } from '../../components/BackupReminder';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { FloatingButton } from '../../components/FloatingButton';
@@ -66,6 +67,7 @@ export function NoteListScreen(): ReactElement {
               pagedQuery={notesQuery}
               header={
                 <Stack gap="sm">
+                  <BackupReminder />
                   {folderFilter}
                   {!folder && <SeriesCarousel />}
                 </Stack>
