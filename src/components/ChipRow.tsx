@@ -15,7 +15,7 @@ interface ChipRowProps {
 export function ChipRow({ children, isWrapping = false }: ChipRowProps): ReactElement {
   if (isWrapping) {
     return (
-      <Row isWrapping style={styles.wrapping}>
+      <Row isWrapping gap="none" style={styles.wrapping}>
         {children}
       </Row>
     );
@@ -34,7 +34,7 @@ export function ChipRow({ children, isWrapping = false }: ChipRowProps): ReactEl
 }
 
 const styles = StyleSheet.create({
-  wrapping: { rowGap: 0 },
+  wrapping: { columnGap: SPACING.sm },
   scrollView: { flexGrow: 0, flexShrink: 0, marginHorizontal: -SPACING.lg },
   content: { alignItems: 'center', gap: SPACING.sm, paddingHorizontal: SPACING.lg },
 });
