@@ -1,7 +1,7 @@
 import { expect, test, type Page } from '@playwright/test';
 
 import { chooseBackupFile, fillBackupPasswords, openBackupFile } from '../e2e/backupSteps';
-import { launchApp, pressButton } from '../e2e/launchApp';
+import { launchApp, openTab, pressButton } from '../e2e/launchApp';
 import { captureScreen } from './captureScreen';
 
 async function openSettingsRow(page: Page, name: string | RegExp, parameters = {}): Promise<void> {
@@ -81,4 +81,11 @@ test('erase', async ({ page }) => {
   await captureWithText(page, 'What is erased', 'erase');
   await pressButton(page, 'Erase all data');
   await captureWithText(page, 'Erase everything?', 'erase-confirm');
+});
+
+test('backup reminder', async ({ page }) => {
+  await launchApp(page, { demo: '1' });
+  await page.evaluate(() => window.sheafDev.journalDatabase.execute('DELETE FROM backup_status'));
+  await openTab(page, 'Notes');
+  await captureWithText(page, /only on this phone/, 'backup-reminder');
 });

@@ -1,6 +1,7 @@
 import { getDocumentAsync } from 'expo-document-picker';
-import { Directory, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 
+import type { PickFileResult } from '../FileService';
 import { SystemPromptTracker } from '../SystemPromptTracker';
 import { createExpoFileService } from './createExpoFileService';
 
@@ -10,10 +11,23 @@ jest.mock('expo-sharing', () => ({ shareAsync: async () => undefined }));
 const fileService = createExpoFileService(new SystemPromptTracker());
 const FILE = { name: 'Sheaf.sheaf', mimeType: 'application/octet-stream', bytes: new Uint8Array([1, 2, 3]) };
 
-test('reports a file past maxByteCount', async () => {
-  const asset = { name: 'video.mp4', uri: 'file:///video.mp4', size: 11, lastModified: 0 };
+beforeEach(() => fileService.clearTemporaryFiles());
+
+function pickOutlineFile(maxByteCount: number): Promise<PickFileResult> {
+  const file = new File(Paths.document, 'outline.json');
+  file.write('{"a":1}');
+  const asset = { name: file.name, uri: file.uri, size: file.size, lastModified: 0 };
   jest.mocked(getDocumentAsync).mockResolvedValue({ canceled: false, assets: [asset] });
-  expect(await fileService.pickFile({ maxByteCount: 10 })).toEqual({ status: 'tooLarge' });
+  return fileService.pickFile({ maxByteCount });
+}
+
+test('reads a file of exactly maxByteCount', async () => {
+  const result = await pickOutlineFile(7);
+  expect(result.status === 'picked' && (await result.file.readText())).toBe('{"a":1}');
+});
+
+test('reports a file past maxByteCount', async () => {
+  expect(await pickOutlineFile(6)).toEqual({ status: 'tooLarge' });
 });
 
 test('reads a saved file back from the picked directory', async () => {

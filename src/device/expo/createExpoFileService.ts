@@ -8,7 +8,7 @@ import type { FileService, ReadableFile } from '../FileService';
 import type { SystemPromptTracker } from '../SystemPromptTracker';
 import { runUntilAppRefocuses } from './runUntilAppRefocuses';
 
-const SHARE_DIRECTORY_NAME = 'Share';
+const TEMPORARY_DIRECTORY_NAME = 'Temporary';
 const PRINT_DIRECTORY_NAME = 'Print';
 // The codes that expo-file-system derives from its iOS and Android exception classes.
 const PICKER_CANCEL_CODES = ['ERR_FILE_PICKING_CANCELLED', 'ERR_PICKER_CANCELLED'];
@@ -28,8 +28,8 @@ async function pickDirectory(): Promise<Directory | null> {
   }
 }
 
-function getShareFile(name: string): File {
-  const directory = new Directory(Paths.cache, SHARE_DIRECTORY_NAME);
+function getTemporaryFile(name: string): File {
+  const directory = new Directory(Paths.cache, TEMPORARY_DIRECTORY_NAME);
   directory.create({ idempotent: true });
   return new File(directory, name);
 }
@@ -44,6 +44,8 @@ export function createExpoFileService(promptTracker: SystemPromptTracker): FileS
       const asset = assets?.[0];
       if (!asset) return { status: 'cancelled' };
       const file = new File(asset.uri);
+      // iOS hands over a copy, which would otherwise outlive an erase.
+      if (Platform.OS === 'ios') await file.move(getTemporaryFile(asset.name), { overwrite: true });
       if ((asset.size ?? file.size) > maxByteCount) return { status: 'tooLarge' };
       return { status: 'picked', file: toReadableFile(asset.name, file) };
     },
@@ -62,7 +64,7 @@ export function createExpoFileService(promptTracker: SystemPromptTracker): FileS
     },
 
     async shareFile({ name, mimeType, bytes }) {
-      const file = getShareFile(name);
+      const file = getTemporaryFile(name);
       file.write(bytes);
       await promptTracker.trackPrompt(() => shareAsync(file.uri, { mimeType }));
     },
@@ -76,7 +78,7 @@ export function createExpoFileService(promptTracker: SystemPromptTracker): FileS
 
     async sharePdf({ fileName, html }) {
       const { uri } = await printToFileAsync({ html, margins: PDF_MARGINS });
-      const file = getShareFile(fileName);
+      const file = getTemporaryFile(fileName);
       await new File(uri).move(file, { overwrite: true });
       await promptTracker.trackPrompt(() =>
         shareAsync(file.uri, { mimeType: 'application/pdf', UTI: 'com.adobe.pdf' }),
@@ -84,7 +86,7 @@ export function createExpoFileService(promptTracker: SystemPromptTracker): FileS
     },
 
     async clearTemporaryFiles() {
-      for (const name of [SHARE_DIRECTORY_NAME, PRINT_DIRECTORY_NAME]) {
+      for (const name of [TEMPORARY_DIRECTORY_NAME, PRINT_DIRECTORY_NAME]) {
         const directory = new Directory(Paths.cache, name);
         if (directory.exists) directory.delete();
       }
