@@ -4,6 +4,7 @@ import { createPlanRepository, type PlanRepository } from '../database/plans/cre
 import { isBundledPlanId } from '../domain/plans/bundledPlans';
 import type { CalendarDate } from '../models/dates';
 import type { BundledPlanKind, Plan, PlanDayKey, PlanReading, PlanSummary } from '../models/Plan';
+import { useGroupService } from './useGroupService';
 import { useRepository } from './useRepository';
 
 type PlanMutation<Variables> = UseMutationResult<void, Error, Variables>;
@@ -49,11 +50,15 @@ export function useSetPlanStartDate(kind: BundledPlanKind): PlanMutation<Calenda
 /** Idempotent, and without effect when the plan no longer exists. A group's day goes through the group queue. */
 export function useSetPlanDayRead(): PlanMutation<PlanDayKey & { isRead: boolean }> {
   const plans = useRepository(createPlanRepository);
+  const groupService = useGroupService();
   return useMutation({
     async mutationFn({ planId, dayIndex, isRead }) {
       if (isBundledPlanId(planId)) await plans.setDayRead(planId, dayIndex, isRead);
+      else if (await plans.getReading({ planId, dayIndex })) {
+        await groupService.setDayRead(planId, dayIndex, isRead);
+      }
     },
-    meta: { writes: ['plans'] },
+    meta: { writes: ['plans', 'groups'] },
   });
 }
 

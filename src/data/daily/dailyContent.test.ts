@@ -1,5 +1,6 @@
 import { openAssetDatabase } from '../../../test/createTestDatabase';
 import { createScriptureRepository } from '../../database/bible/createScriptureRepository';
+import { createLexiconRepository } from '../../database/lexicon/createLexiconRepository';
 import { getLastVerse } from '../../domain/references/verseRefs';
 import { BIBLE_VERSIONS } from '../../models/BibleVersion';
 import { DAILY_CONTENT } from './dailyContent';
@@ -39,6 +40,16 @@ it.each(BIBLE_VERSIONS)('has text in the %s for every verse', async (version) =>
     .filter(({ text }) => text !== '')
     .map(({ book, chapter, verse }) => `${book}:${chapter}:${verse}`);
   expect(foundKeys.sort()).toEqual([...verseKeys].sort());
+});
+
+it('takes each word from the tags of its own verse', async () => {
+  const lexicon = createLexiconRepository(openAssetDatabase('lexicon.db'));
+  const untaggedDays: number[] = [];
+  for (const { dayOfYear, promiseRef, wordStrongId } of DAILY_CONTENT) {
+    const words = await lexicon.getVerseWords(promiseRef);
+    if (!words.some(({ entry }) => entry.strongId === wordStrongId)) untaggedDays.push(dayOfYear);
+  }
+  expect(untaggedDays).toEqual([]);
 });
 
 it('keeps each thought to between one and three complete sentences', () => {

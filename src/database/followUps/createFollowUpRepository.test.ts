@@ -1,8 +1,11 @@
 import { createPrayerFixture, type PrayerFixture } from '../../../test/createPrayerFixture';
+import { buildNoteContent } from '../../../test/factories/buildNoteContent';
 import { buildPrayerContent } from '../../../test/factories/buildPrayerContent';
 import { buildStudyOptions } from '../../../test/factories/buildStudyOptions';
 import { switchTimeZone, TEST_TIME_ZONES } from '../../../test/switchTimeZone';
 import { addCalendarDays, toCalendarDate } from '../../domain/dates/calendarDates';
+import { createNoteRepository } from '../notes/createNoteRepository';
+import { createNoteTrashRepository } from '../notes/createNoteTrashRepository';
 import { createStudyRepository } from '../study/createStudyRepository';
 import { createFollowUpRepository, type FollowUpRepository } from './createFollowUpRepository';
 
@@ -17,13 +20,8 @@ beforeEach(async () => {
 });
 
 async function saveLesson(noteId: string, lessonText = 'Hope is learned.'): Promise<void> {
-  const now = fixture.context.clock.getNow();
-  await fixture.context.database.run(
-    `INSERT INTO notes (id, kind, title, speaker, speaker_key, church, date, refs, passages, themes, created_at, updated_at, excerpt, lesson_text, body)
-     VALUES (?, 'typed', 'T', '', '', '', ?, '[]', '[]', '[]', ?, ?, '', ?, '')
-     ON CONFLICT (id) DO UPDATE SET updated_at = excluded.updated_at`,
-    [noteId, toCalendarDate(now), now.toISOString(), now.toISOString(), lessonText],
-  );
+  const date = toCalendarDate(fixture.context.clock.getNow());
+  await createNoteRepository(fixture.context).saveNote(noteId, buildNoteContent({ date, lessonText }));
 }
 
 /** Advances the clock by `dayCount` calendar days and returns the id of that day's item. */
@@ -74,6 +72,12 @@ describe('eligibility', () => {
 
   it('skips a note without a lesson', async () => {
     await saveLesson('note-1', '');
+    expect(await getIdAfter(7)).toBeNull();
+  });
+
+  it('skips a trashed note', async () => {
+    await saveLesson('note-1');
+    await createNoteTrashRepository(fixture.context).trashNote('note-1');
     expect(await getIdAfter(7)).toBeNull();
   });
 
