@@ -3,9 +3,10 @@ import type { ReactElement } from 'react';
 import { usePlanList, useSetCountsToYearly } from '../../hooks/usePlans';
 import { ListGroup } from '../ListGroup';
 import { QueryView } from '../QueryView';
+import { ReminderGroup } from '../reminders/ReminderGroup';
 import { SwitchRow } from '../SwitchRow';
 
-/** The options that every kind of plan has: its reminder, and counting toward the yearly plan. */
+/** The options that every kind of plan has: its reminders, and counting toward the yearly plan. */
 export function PlanOptionsCard({ planId }: { planId: string }): ReactElement {
   const setCountsToYearly = useSetCountsToYearly(planId);
   return (
@@ -15,21 +16,24 @@ export function PlanOptionsCard({ planId }: { planId: string }): ReactElement {
         if (!plan) return null;
         const hasYearlyPlan = plans.some(({ kind }) => kind === 'yearly');
         return (
-          <ListGroup>
+          <>
+            <ReminderGroup target={{ type: 'plan', id: planId }} />
             {plan.kind !== 'yearly' && (
-              <SwitchRow
-                icon="link"
-                title="Count toward Bible in a year"
-                subtitle={
-                  hasYearlyPlan
-                    ? 'A day there is marked once you’ve read all its chapters.'
-                    : 'Takes effect when you start that plan.'
-                }
-                isOn={plan.countsToYearly}
-                onChange={(isOn) => setCountsToYearly.mutate(isOn)}
-              />
+              <ListGroup>
+                <SwitchRow
+                  icon="link"
+                  title="Count toward Bible in a year"
+                  subtitle={
+                    hasYearlyPlan
+                      ? 'A day there is marked once you’ve read all its chapters.'
+                      : 'Takes effect when you start that plan.'
+                  }
+                  isOn={plan.countsToYearly}
+                  onChange={(isOn) => setCountsToYearly.mutate(isOn)}
+                />
+              </ListGroup>
             )}
-          </ListGroup>
+          </>
         );
       }}
     </QueryView>

@@ -1,3 +1,5 @@
 export type OnboardingRoutes = {
   Welcome: undefined;
+  LockSetup: undefined;
+  NotificationSetup: undefined;
 };

@@ -1,0 +1,27 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { AppText } from '../../components/AppText';
+import { Icon, type IconName } from '../../components/Icon';
+import { Stack } from '../../components/Stack';
+import { RADIUS, SPACING } from '../../constants/dimensions';
+import { createThemedStyles } from '../../hooks/createThemedStyles';
+
+export function StepHero({ icon, title }: { icon: IconName; title: string }): ReactElement {
+  const styles = useStyles();
+  return (
+    <Stack gap="lg" style={styles.hero}>
+      <View style={styles.tile}>
+        <Icon name={icon} size="hero" color="onHeader" />
+      </View>
+      <AppText role="heading" variant="serifTitle" color="onHeader" isCentered>
+        {title}
+      </AppText>
+    </Stack>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  hero: { alignItems: 'center', paddingBottom: SPACING.lg },
+  tile: { padding: SPACING.xl, borderRadius: RADIUS.sheet, backgroundColor: colors.headerContainer },
+}));

@@ -1,0 +1,119 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { injectWriteFailure } from '../../../test/injectWriteFailure';
+import { pressControl } from '../../../test/pressControl';
+import { renderScreen } from '../../../test/renderScreen';
+import { createPlanRepository } from '../../database/plans/createPlanRepository';
+import type { RepositoryContext } from '../../database/RepositoryContext';
+
+const YEARLY_DETAIL = { name: 'PlanDetail', params: { planId: 'yearly' } } as const;
+const STARTER_OPTIONS = { name: 'PlanOptions', params: { kind: 'starter' } } as const;
+
+const findDayCheckbox = (dayNumber: number) =>
+  screen.findByRole('checkbox', { name: `Day ${dayNumber} read` });
+
+async function startPlans(context: RepositoryContext): Promise<void> {
+  await createPlanRepository(context).setStartDate('yearly', '2027-01-08');
+  await createPlanRepository(context).setStartDate('starter', '2027-01-08');
+}
+
+describe('plan page', () => {
+  it('starts a plan on the current date', async () => {
+    await renderScreen({ name: 'Plans' });
+    await pressControl(/^First 30 days/);
+    await pressControl('Start this plan');
+    expect(await screen.findByText('0 of 30 days read')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: /^Day 1 · Today, Luke 15/ })).toBeOnTheScreen();
+  });
+
+  it('lists 3 unread days once the current day of 4 is marked', async () => {
+    await renderScreen(YEARLY_DETAIL, { seed: startPlans });
+    await screen.findByRole('radio', { name: 'Still to read (4)', checked: true });
+    fireEvent.press(await findDayCheckbox(4));
+    await screen.findByRole('radio', { name: 'Still to read (3)' });
+    expect(screen.getAllByRole('checkbox')).toHaveLength(3);
+  });
+
+  it('restores a marked day on Undo', async () => {
+    await renderScreen(YEARLY_DETAIL, { seed: startPlans });
+    fireEvent.press(await findDayCheckbox(1));
+    await screen.findByText('1 of 365 days read');
+    await pressControl('Undo');
+    expect(await screen.findByText('0 of 365 days read')).toBeOnTheScreen();
+  });
+
+  it('reports a failed write and leaves the day unread', async () => {
+    const { context } = await renderScreen(YEARLY_DETAIL, { seed: startPlans });
+    await injectWriteFailure(context.database, 'plan_days');
+    jest.spyOn(console, 'warn').mockImplementationOnce(() => undefined);
+    fireEvent.press(await findDayCheckbox(1));
+    expect(await screen.findByText(/couldn’t be saved/)).toBeOnTheScreen();
+    expect(await findDayCheckbox(1)).not.toBeChecked();
+  });
+
+  it('congratulates on a finished plan', async () => {
+    await renderScreen(
+      { name: 'PlanDetail', params: { planId: 'starter' } },
+      {
+        async seed(context) {
+          await startPlans(context);
+          for (let index = 0; index < 30; index += 1)
+            await createPlanRepository(context).setDayRead('starter', index, true);
+        },
+      },
+    );
+    expect(await screen.findByText('You’ve followed the whole story')).toBeOnTheScreen();
+  });
+});
+
+describe('reading a day', () => {
+  it('marks the day at the end of its last passage', async () => {
+    await renderScreen({ name: 'PlanDetail', params: { planId: 'starter' } }, { seed: startPlans });
+    await pressControl('Read now');
+    await pressControl('Continue to Genesis 15:1–6');
+    await pressControl('Mark as read');
+    expect(await screen.findByText('1 of 30 days read')).toBeOnTheScreen();
+  });
+
+  it('unmarks a day that is read', async () => {
+    await renderScreen(
+      { name: 'PlanReading', params: { planId: 'starter', dayIndex: 0 } },
+      {
+        async seed(context) {
+          await startPlans(context);
+          await createPlanRepository(context).setDayRead('starter', 0, true);
+        },
+      },
+    );
+    await pressControl('Mark as unread');
+    expect(await screen.findByRole('button', { name: 'Mark as read' })).toBeOnTheScreen();
+  });
+
+  it('explains that a deleted plan has ended', async () => {
+    await renderScreen({ name: 'PlanReading', params: { planId: 'starter', dayIndex: 0 } });
+    expect(await screen.findByText('This plan has ended')).toBeOnTheScreen();
+  });
+});
+
+describe('plan options', () => {
+  it('moves the start date to resume at the first unread day', async () => {
+    await renderScreen(STARTER_OPTIONS, { seed: startPlans });
+    await pressControl('Pick up where I left off, Makes today day 1');
+    expect(await screen.findByRole('button', { name: 'Start date, Today' })).toBeOnTheScreen();
+  });
+
+  it('opts in to counting toward the year', async () => {
+    await renderScreen(STARTER_OPTIONS, { seed: startPlans });
+    const name = 'Count toward Bible in a year';
+    fireEvent(await screen.findByRole('switch', { name, checked: false }), 'valueChange', true);
+    expect(await screen.findByRole('switch', { name, checked: true })).toBeOnTheScreen();
+  });
+
+  it('ends a plan after confirmation', async () => {
+    await renderScreen(YEARLY_DETAIL, { seed: startPlans });
+    await pressControl('Plan options');
+    await pressControl('End this plan');
+    await pressControl('End plan');
+    expect(await screen.findByRole('button', { name: 'Start this plan' })).toBeOnTheScreen();
+  });
+});

@@ -1,0 +1,22 @@
+import { test } from '@playwright/test';
+
+import { launchApp, pressButton } from '../e2e/launchApp';
+import { captureScreen } from './captureScreen';
+
+test('fresh install', async ({ page }) => {
+  await launchApp(page);
+  await captureScreen(page, 'today-empty');
+  await launchApp(page, { now: '2026-09-30T09:00' });
+  await captureScreen(page, 'today-longest-date');
+  await launchApp(page, { now: '2027-08-09T09:00' });
+  await captureScreen(page, 'today-long-promise');
+});
+
+test('demo journal', async ({ page }) => {
+  await launchApp(page, { demo: '1' });
+  await captureScreen(page, 'today-full');
+  await pressButton(page, 'More choices');
+  await captureScreen(page, 'today-follow-up-menu');
+  await launchApp(page, { demo: '1', now: '2027-01-12T09:00' });
+  await captureScreen(page, 'today-next-day');
+});
