@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { GroupPlansSection } from '../../components/groups/GroupPlansSection';
 import { QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
@@ -28,6 +29,7 @@ export function PlanListScreen(): ReactElement {
                 currentDate={currentDate}
               />
             ))}
+            <GroupPlansSection />
           </ScrollContent>
         )}
       </QueryView>

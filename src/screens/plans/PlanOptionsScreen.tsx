@@ -18,7 +18,7 @@ import type { CalendarDate } from '../../models/dates';
 import type { BundledPlanKind, Plan } from '../../models/Plan';
 import type { ScreenProps } from '../../models/routes/RootStackParams';
 import { showSnackbar } from '../../stores/snackbarStore';
-import { StartDateRow } from './StartDateRow';
+import { StartDateRow } from '../../components/plans/StartDateRow';
 
 function PlanDateOptions({ kind, plan }: { kind: BundledPlanKind; plan: Plan }): ReactElement {
   const currentDate = useCurrentDate();

@@ -17,7 +17,7 @@ import { useOpenReader } from '../../hooks/useOpenReader';
 import { useSetPlanStartDate } from '../../hooks/usePlans';
 import type { CalendarDate } from '../../models/dates';
 import type { BundledPlanKind } from '../../models/Plan';
-import { StartDateRow } from './StartDateRow';
+import { StartDateRow } from '../../components/plans/StartDateRow';
 
 /** A plan that has not been started. */
 export function PlanPreview({

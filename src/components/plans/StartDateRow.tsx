@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 
-import { ListRow } from '../../components/ListRow';
-import { DateTimeSheet } from '../../components/modals/DateTimeSheet';
+import { ListRow } from '../ListRow';
+import { DateTimeSheet } from '../modals/DateTimeSheet';
 import { parseCalendarDate, toCalendarDate } from '../../domain/dates/calendarDates';
 import { formatRecentDate } from '../../domain/dates/formatDates';
 import type { CalendarDate } from '../../models/dates';
