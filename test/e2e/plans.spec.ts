@@ -32,6 +32,15 @@ test('a day read from Today is still read after a relaunch', async ({ page }) =>
   await expect(page.getByText('First 30 days · Day 4 · Read')).toBeVisible();
 });
 
+test('Jump to today is absent while the current day is visible', async ({ page }) => {
+  await startPlan(page, 'Bible in a year', '2027-01-09');
+  await page.getByRole('checkbox', { name: 'Day 3 read' }).click();
+  await expect(page.getByRole('checkbox')).toHaveCount(2);
+  await page.getByRole('radio', { name: 'All days' }).click();
+  await expect(page.getByRole('checkbox', { name: 'Day 3 read' })).toBeInViewport();
+  await expect(page.getByRole('button', { name: 'Jump to today' })).toBeHidden();
+});
+
 test('Jump to today scrolls to the current day of a long plan', async ({ page }) => {
   await startPlan(page, 'Bible in a year', '2026-07-01');
   await page.getByRole('radio', { name: 'All days' }).click();

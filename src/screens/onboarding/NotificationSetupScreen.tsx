@@ -25,8 +25,8 @@ export function NotificationSetupScreen(): ReactElement {
     >
       <FeatureRow
         icon="heart"
-        title="For a prayer, a plan or the Word of the day"
-        description="You choose the days and the time."
+        title="Reminders that you choose"
+        description="For a prayer, a reading plan or the Word of the day, at a time that suits you."
       />
       <FeatureRow
         icon="bell-off"

@@ -47,7 +47,7 @@ export function OnboardingLayout({
 const styles = StyleSheet.create({
   scrollContent: { flexGrow: 1 },
   hero: { flexGrow: 3, alignItems: 'center', justifyContent: 'center', padding: SPACING.lg },
-  body: { flexGrow: 1, paddingTop: SPACING.xl },
+  body: { flexGrow: 2, paddingTop: SPACING.xl },
   column: {
     alignSelf: 'center',
     width: '100%',

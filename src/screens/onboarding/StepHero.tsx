@@ -7,6 +7,8 @@ import { Stack } from '../../components/Stack';
 import { RADIUS, SPACING } from '../../constants/dimensions';
 import { createThemedStyles } from '../../hooks/createThemedStyles';
 
+const MAX_WIDTH = 300;
+
 export function StepHero({ icon, title }: { icon: IconName; title: string }): ReactElement {
   const styles = useStyles();
   return (
@@ -22,6 +24,6 @@ export function StepHero({ icon, title }: { icon: IconName; title: string }): Re
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  hero: { alignItems: 'center', paddingBottom: SPACING.lg },
+  hero: { alignItems: 'center', maxWidth: MAX_WIDTH, paddingBottom: SPACING.lg },
   tile: { padding: SPACING.xl, borderRadius: RADIUS.sheet, backgroundColor: colors.headerContainer },
 }));

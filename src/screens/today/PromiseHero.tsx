@@ -15,7 +15,7 @@ import { usePassage } from '../../hooks/useScripture';
 import type { VerseRef } from '../../models/VerseRef';
 
 const WATERMARK = { size: 180, opacity: 0.1 };
-const MIN_CONTENT_HEIGHT = 140;
+const MIN_CONTENT_HEIGHT = 152;
 /** A longer promise is set one size smaller, so that its thought stays on the first screen. */
 const LARGE_TEXT_MAX_LENGTH = 150;
 

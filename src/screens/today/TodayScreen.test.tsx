@@ -1,4 +1,4 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { createTestServices } from '../../../test/createTestServices';
 import { buildNoteContent } from '../../../test/factories/buildNoteContent';
@@ -51,17 +51,11 @@ it('rolls over on return to the foreground', async () => {
 });
 
 it('rolls over at local midnight', async () => {
-  jest.useFakeTimers();
-  try {
-    const services = createTestServices({ clock: new FakeClock('2027-01-11T23:58') });
-    await renderScreen('Today', { services });
-    await screen.findByText('Lamentations 3:25 · KJV');
-    services.clock.advanceTime(125_000);
-    await act(() => jest.advanceTimersByTimeAsync(125_000));
-    expect(await screen.findByText('James 1:5 · KJV')).toBeOnTheScreen();
-  } finally {
-    jest.useRealTimers();
-  }
+  const services = createTestServices({ clock: new FakeClock('2027-01-11T23:59:59.999') });
+  await renderScreen('Today', { services });
+  await screen.findByText('Lamentations 3:25 · KJV');
+  services.clock.advanceTime(1);
+  expect(await screen.findByText('James 1:5 · KJV')).toBeOnTheScreen();
 });
 
 it('lists the plan reading of the current date', async () => {
