@@ -8,7 +8,9 @@ import {
 } from '@tanstack/react-query';
 
 import { createPrayerRepository, PRAYER_PAGE_SIZE } from '../database/prayers/createPrayerRepository';
+import { getDistinctNames } from '../domain/text/normalizeText';
 import type { Prayer, PrayerFilter, PrayerLookup, PrayerSummary } from '../models/Prayer';
+import { useRecentNoteValues } from './useNoteList';
 import { useRepository } from './useRepository';
 
 export function usePrayerList(filter: PrayerFilter): UseInfiniteQueryResult<PrayerSummary[]> {
@@ -43,6 +45,7 @@ export function usePrayerQueue(): UseQueryResult<string[]> {
   });
 }
 
+/** The themes of other prayers, then those of recent notes. */
 export function usePrayerThemeSuggestions(): string[] {
   const repository = useRepository(createPrayerRepository);
   const query = useQuery({
@@ -50,7 +53,8 @@ export function usePrayerThemeSuggestions(): string[] {
     queryFn: repository.listThemeSuggestions,
     meta: { reads: ['prayers'] },
   });
-  return query.data ?? [];
+  const noteThemes = useRecentNoteValues().data?.themes ?? [];
+  return getDistinctNames([...(query.data ?? []), ...noteThemes]);
 }
 
 export function usePrayer(prayerId: string): UseQueryResult<PrayerLookup<Prayer>> {

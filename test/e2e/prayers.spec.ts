@@ -2,6 +2,7 @@ import { expect, type Page, test } from '@playwright/test';
 
 import { launchApp, openTab, pressButton } from './launchApp';
 import { answerPrompt, stayInBackground, unlockPrivatePrayers } from './lockActions';
+import { getVerse, openPassage } from './readerActions';
 
 async function startPrayer(page: Page, title: string): Promise<void> {
   await openTab(page, 'Prayer');
@@ -31,6 +32,18 @@ test('a prayer is prayed, answered and reopened', async ({ page }) => {
   await expect(page.getByText('He starts on Monday.')).toBeVisible();
   await pressButton(page, 'Reopen');
   await expect(page.getByRole('button', { name: 'Prayed today. Undo' })).toBeVisible();
+});
+
+test('a prayer started from a verse shows in that chapter’s margin', async ({ page }) => {
+  await launchApp(page);
+  await openTab(page, 'Bible');
+  await openPassage(page, 'James 1');
+  await getVerse(page, 5).click();
+  await pressButton(page, 'Pray');
+  await page.getByRole('textbox', { name: 'Title' }).fill('Wisdom about the move');
+  await pressButton(page, 'Save');
+  await pressButton(page, 'Your prayers on verse 5');
+  await expect(page.getByRole('dialog')).toContainText('Wisdom about the move');
 });
 
 test('a private draft survives process termination, and returns only after the unlock', async ({ page }) => {

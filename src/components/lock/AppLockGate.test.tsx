@@ -8,6 +8,7 @@ import { seedPrayer } from '../../../test/seedPrayer';
 import { APP_LOCK_TIMEOUT_MS } from '../../domain/lock/lockRules';
 
 const LOCKED_OPTIONS = { settings: { appLock: true }, seed: seedPrayer };
+const PROMPT_APP_STATE = Platform.OS === 'ios' ? 'inactive' : 'background';
 
 function createRefusingServices() {
   const services = createTestServices();
@@ -91,7 +92,7 @@ test.each(['ok', 'cancelled'] as const)(
       expect(services.systemPromptTracker.isPromptOpen()).toBe(true);
     });
 
-    await setAppState(Platform.OS === 'ios' ? 'inactive' : 'background');
+    await setAppState(PROMPT_APP_STATE);
     services.clock.advanceTime(2 * APP_LOCK_TIMEOUT_MS);
     closePrompt();
     await setAppState('active');
@@ -100,6 +101,18 @@ test.each(['ok', 'cancelled'] as const)(
     expect(services.authenticator.promptMessages).toHaveLength(2);
   },
 );
+
+test('two minutes in a file picker do not lock', async () => {
+  const { services } = await renderScreen('Prayer', LOCKED_OPTIONS);
+  await screen.findByText('Mum’s recovery');
+  services.authenticator.result = 'cancelled';
+  await services.systemPromptTracker.trackPrompt(async () => {
+    await setAppState(PROMPT_APP_STATE);
+    services.clock.advanceTime(2 * APP_LOCK_TIMEOUT_MS);
+  });
+  await setAppState('active');
+  expect(screen.getByText('Mum’s recovery')).toBeVisible();
+});
 
 test('the app switcher shows no content while the app lock is on', async () => {
   const { services } = await renderScreen('Prayer', LOCKED_OPTIONS);

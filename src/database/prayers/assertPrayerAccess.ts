@@ -1,7 +1,7 @@
 import type { SqlExecutor } from '../../device/SqlDatabase';
 import type { RepositoryContext } from '../RepositoryContext';
 
-export class PrayerLockedError extends Error {
+class PrayerLockedError extends Error {
   constructor(prayerId: string) {
     super(`Prayer ${prayerId} is private and private prayers are locked`);
     this.name = 'PrayerLockedError';

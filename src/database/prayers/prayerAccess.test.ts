@@ -11,6 +11,8 @@ const ALLOWED_PATH_PREFIXES = [
   'database/prayers/',
   // Backup, restore and erase handle every row, after their own authentication.
   'database/backup/',
+  // Counts the rows of a decrypted backup file, and has no access to the journal.
+  'domain/backup/summarizeBackup.ts',
 ];
 
 const TABLE_REFERENCE =

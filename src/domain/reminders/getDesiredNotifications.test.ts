@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 
 import { buildReminder } from '../../../test/factories/buildReminder';
+import { switchTimeZone } from '../../../test/switchTimeZone';
 import type { TitledReminder } from '../../models/Reminder';
 import { getDesiredNotifications, getWordSlots } from './getDesiredNotifications';
 import { canScheduleAll, mergeReminders } from './mergeReminders';
@@ -86,12 +87,16 @@ test('Word of the day follows its weekdays', () => {
   expect(slots.slice(0, 3).map(({ date }) => date)).toEqual(['2027-01-11', '2027-01-17', '2027-01-18']);
 });
 
-test('dated triggers keep their wall-clock time through the spring daylight saving changes', () => {
-  const notifications = getNotifications([WORD_REMINDER], { now: new Date('2027-03-01T09:00:00') });
-  expect(new Set(notifications.map(({ trigger }) => `${trigger.hour}:${trigger.minute}`))).toEqual(
-    new Set(['7:0']),
-  );
-  expect(notifications.at(-1)?.trigger).toMatchObject({ date: '2027-05-04' });
+describe.each(['America/New_York', 'Europe/London', 'Pacific/Auckland'])('in %s', (timeZone) => {
+  switchTimeZone(timeZone);
+
+  test('dated triggers keep their wall-clock time through a daylight saving change', () => {
+    const notifications = getNotifications([WORD_REMINDER], { now: new Date('2027-03-01T09:00:00') });
+    expect(new Set(notifications.map(({ trigger }) => `${trigger.hour}:${trigger.minute}`))).toEqual(
+      new Set(['7:0']),
+    );
+    expect(notifications.at(-1)?.trigger).toMatchObject({ date: '2027-05-04' });
+  });
 });
 
 test('every accepted reminder fires on each of its weekdays, within 64 uniquely identified requests', () => {

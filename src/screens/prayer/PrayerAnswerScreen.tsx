@@ -69,8 +69,8 @@ function AnswerEditor({ prayer, draft }: AnswerEditorSource): ReactElement {
         </ScreenFooter>
       }
     >
+      <DraftGuard autosave={autosave} />
       <ScrollContent>
-        <DraftGuard autosave={autosave} />
         <AppText role="heading" variant="title">
           {prayer.title}
         </AppText>

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import type { ButtonProps } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
@@ -9,6 +10,9 @@ import { useSetPrayed } from '../../hooks/usePrayerLogs';
 import type { CalendarDate } from '../../models/dates';
 import type { Prayer } from '../../models/Prayer';
 
+/** Below this window width the two labels fit on one line only without their icons. */
+const MIN_WIDTH_FOR_ICONS = 360;
+
 interface PrayerDetailFooterProps {
   prayer: Prayer;
   currentDate: CalendarDate;
@@ -18,6 +22,7 @@ export function PrayerDetailFooter({ prayer, currentDate }: PrayerDetailFooterPr
   const navigation = useAppNavigation();
   const { reopenPrayer } = usePrayerActions(prayer);
   const { mutate: setPrayed } = useSetPrayed();
+  const hasIcons = useWindowDimensions().width >= MIN_WIDTH_FOR_ICONS;
   const isPrayed = prayer.lastPrayedDate === currentDate;
 
   const answerButton: ButtonProps = {
@@ -38,10 +43,11 @@ export function PrayerDetailFooter({ prayer, currentDate }: PrayerDetailFooterPr
     label: 'Reopen',
     onPress: reopenPrayer,
   };
+  const buttons = [answerButton, prayer.status === 'active' ? prayButton : reopenButton];
 
   return (
     <ScreenFooter>
-      <ButtonRow buttons={[answerButton, prayer.status === 'active' ? prayButton : reopenButton]} />
+      <ButtonRow buttons={hasIcons ? buttons : buttons.map((button) => ({ ...button, icon: undefined }))} />
     </ScreenFooter>
   );
 }

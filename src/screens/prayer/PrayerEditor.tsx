@@ -75,8 +75,8 @@ export function PrayerEditor({
         </ScreenHeader>
       }
     >
+      <DraftGuard autosave={autosave} />
       <ScrollContent>
-        <DraftGuard autosave={autosave} />
         <AppTextInput
           label="Title"
           variant="title"

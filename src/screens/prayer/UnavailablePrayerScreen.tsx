@@ -1,14 +1,12 @@
 import type { ReactElement } from 'react';
 
-import { Button } from '../../components/Button';
 import { DraftGuard } from '../../components/DraftGuard';
-import { EmptyState } from '../../components/EmptyState';
 import { PrivateUnlockPrompt } from '../../components/lock/PrivateUnlockPrompt';
+import { MissingItem } from '../../components/MissingItem';
 import { QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { ScrollContent } from '../../components/ScrollContent';
-import { useAppNavigation } from '../../hooks/useAppNavigation';
 import type { DraftAutosave } from '../../hooks/useDraftAutosave';
 import type { PrayerLookup } from '../../models/Prayer';
 
@@ -20,8 +18,8 @@ interface UnavailablePrayerScreenProps {
 export function LockedPrayerScreen({ autosave }: { autosave?: DraftAutosave }): ReactElement {
   return (
     <Screen header={<ScreenHeader />}>
+      {autosave && <DraftGuard autosave={autosave} />}
       <ScrollContent>
-        {autosave && <DraftGuard autosave={autosave} />}
         <PrivateUnlockPrompt title="This prayer is private" />
       </ScrollContent>
     </Screen>
@@ -30,21 +28,15 @@ export function LockedPrayerScreen({ autosave }: { autosave?: DraftAutosave }): 
 
 /** The loading, error, locked and missing states of a screen that shows one prayer. */
 export function UnavailablePrayerScreen({ query }: UnavailablePrayerScreenProps): ReactElement {
-  const navigation = useAppNavigation();
   if (query.data?.status === 'locked') return <LockedPrayerScreen />;
   return (
     <Screen header={<ScreenHeader />}>
       <QueryView query={query} layout="text">
         {() => (
-          <ScrollContent>
-            <EmptyState
-              icon="heart"
-              title="This prayer is no longer here"
-              message="If it was deleted in the last 30 days, it is in the trash, under Settings."
-            >
-              <Button label="Go back" onPress={() => navigation.goBack()} />
-            </EmptyState>
-          </ScrollContent>
+          <MissingItem
+            title="This prayer is no longer here"
+            message="If it was deleted in the last 30 days, it is in the trash, under Settings."
+          />
         )}
       </QueryView>
     </Screen>

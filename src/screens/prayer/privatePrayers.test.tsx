@@ -90,11 +90,14 @@ test('Lock now removes them from the open screen and those beneath it', async ()
   expectNoSecret();
 });
 
-test('going to the background locks them', async () => {
+test('going to the background purges them from a cached list that is not on screen', async () => {
   await renderScreen('Prayer', { seed: seedBothPrayers });
   await unlockPrivateList();
-  await leaveAndReturn();
   await pressControl('Active', 'radio');
+  await screen.findByText('Secret title');
+  await pressControl('Answered', 'radio');
+  await leaveAndReturn();
+  fireEvent.press(screen.getByRole('radio', { name: 'Active' }));
   expectNoSecret();
   expect(await screen.findByText('Mum’s recovery')).toBeOnTheScreen();
 });
