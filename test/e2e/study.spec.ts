@@ -36,6 +36,6 @@ test('a study and its draft survive process termination', async ({ page }) => {
   await expect(page.getByText('Draft saved')).toBeVisible();
 
   await launchApp(page, { now: '2027-01-11T11:00' });
-  await pressButton(page, /^Resume/);
+  await pressButton(page, 'Resume study');
   await expect(page.getByRole('textbox', { name: 'Your reflection' })).toHaveValue('Half a thought');
 });

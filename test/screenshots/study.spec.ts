@@ -15,7 +15,7 @@ test('a study from setup to its reflection', async ({ page }) => {
   await pressButton(page, 'Close');
   await captureScreen(page, 'study-leave');
   await pressButton(page, /^Come back later/);
-  await pressButton(page, /^Resume/);
+  await pressButton(page, 'Resume study');
 
   await pressButton(page, 'Reflect now');
   await pressButton(page, 'Save reflection');

@@ -17,20 +17,14 @@ const NOTICES: Partial<Record<BlockingStatus, { message: string; actionLabel?: s
   startFailed: { message: 'Your apps couldn’t be blocked, so this study runs without blocking.' },
 };
 
-interface BlockingNoticeProps {
-  status: BlockingStatus;
-  onDismiss?(): void;
-}
-
 /** Says why a study that asked for blocking has none. */
-export function BlockingNotice({ status, onDismiss }: BlockingNoticeProps): ReactElement | null {
+export function BlockingNotice({ status }: { status: BlockingStatus }): ReactElement | null {
   const navigation = useAppNavigation();
   const notice = NOTICES[status];
   if (!notice) return null;
   const { message, actionLabel } = notice;
-  const actions = [
-    ...(actionLabel ? [{ label: actionLabel, onPress: () => navigation.navigate('BlockedApps') }] : []),
-    ...(onDismiss ? [{ label: 'OK', onPress: onDismiss }] : []),
-  ];
+  const actions = actionLabel
+    ? [{ label: actionLabel, onPress: () => navigation.navigate('BlockedApps') }]
+    : [];
   return <Notice tone="accent" icon="shield-off" message={message} actions={actions} />;
 }

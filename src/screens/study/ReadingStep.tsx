@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
 import { AppText } from '../../components/AppText';
 import { PassageReader } from '../../components/bible/PassageReader';
@@ -29,14 +29,11 @@ function ReadingTimer({ session }: { session: StudySession }): ReactElement {
 
 export function ReadingStep({ session, blockingStatus }: ReadingStepProps): ReactElement {
   const transition = useApplyStudyEvent(session.id);
-  const [isNoticeDismissed, setIsNoticeDismissed] = useState(false);
   const isBlocking = blockingStatus === 'blocking';
+  const hasNotice = !isBlocking && blockingStatus !== 'off';
 
   const footer = (
     <ScreenFooter>
-      {!isNoticeDismissed && (
-        <BlockingNotice status={blockingStatus} onDismiss={() => setIsNoticeDismissed(true)} />
-      )}
       <Row gap="md">
         <Icon name={isBlocking ? 'shield' : 'clock'} color="primary" />
         <Stack gap="none" isFlexible>
@@ -61,7 +58,10 @@ export function ReadingStep({ session, blockingStatus }: ReadingStepProps): Reac
   return (
     <Screen header={<StudyHeader session={session} />} footer={footer}>
       <StudySteps session={session} />
-      <PassageReader passages={session.passages} />
+      <PassageReader
+        passages={session.passages}
+        header={hasNotice ? <BlockingNotice status={blockingStatus} /> : undefined}
+      />
     </Screen>
   );
 }

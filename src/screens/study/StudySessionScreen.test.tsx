@@ -126,5 +126,5 @@ test.each([
 ] as const)('runs with a notice when permission is %s', async (permission, expectedNotice) => {
   services.appBlocker.permission = permission;
   await renderSession();
-  expect(screen.getByText(expectedNotice)).toBeOnTheScreen();
+  expect(await screen.findByText(expectedNotice)).toBeOnTheScreen();
 });
