@@ -1,4 +1,7 @@
-/** Each theme with the words and phrases that Ask treats as related to it and to each other. */
+/**
+ * Each theme with the words and phrases that Ask treats as related to it and to each other.
+ * The two nearest in meaning come first.
+ */
 export const THEME_WORDS: Readonly<Record<string, string>> = {
   Addiction: 'addicted, alcohol, drinking, drunk, gambling, pornography, sober, habit',
   Ageing: 'aging, elderly, old age, retirement, dementia',

@@ -18,7 +18,8 @@ export interface JournalFilters {
   book?: number;
   passage?: VerseRef[];
   theme?: string;
-  kind?: 'note' | 'prayer' | 'answer' | 'reflection';
+  /** `lesson` is notes and reflections; `answer` and `unanswered` divide the prayers. */
+  kind?: Exclude<JournalKind, 'series'> | 'unanswered';
 }
 
 export interface Keyword {
@@ -45,6 +46,8 @@ export interface JournalResult {
   id: string;
   title: Snippet;
   snippet: Snippet;
+  /** The item's own themes that matched, which a snippet cannot show. */
+  matchedThemes: string[];
   speaker: string;
   date: CalendarDate;
   answeredDate: CalendarDate | null;

@@ -7,6 +7,7 @@ import { captureScreen } from './captureScreen';
 test('a study from setup to its reflection', async ({ page }) => {
   await launchApp(page, { demo: '1', blocker: 'granted' });
   await pressButton(page, 'Start study');
+  await page.getByRole('radio', { name: '15' }).click();
   await captureScreen(page, 'study-setup');
   await pressButton(page, 'Begin');
   await expect(page.getByText('15 min left')).toBeVisible();

@@ -30,6 +30,12 @@ test('ranks exact before related words, and headings before body text', async ()
   ]);
 });
 
+test('ranks a synonym before a looser related word', async () => {
+  await saveTestNote(context, { title: 'Synonym', body: 'I was anxious.', date: '2026-01-04' });
+  await saveTestNote(context, { title: 'Looser', body: 'Take care.', date: '2026-02-01' });
+  expect(await listAskTitles(context, 'worry')).toEqual(['Synonym', 'Looser']);
+});
+
 test('reports the related words that matched', async () => {
   await saveTestNote(context, { title: 'Scan', body: 'I worry, and I am anxious.' });
   expect((await askJournal(context, 'worry')).relatedWords).toEqual(['anxious']);
@@ -74,6 +80,13 @@ describe('on the demo journal', () => {
       'Money for the boiler',
       'Peter’s knee operation',
     ]);
+  });
+
+  test('lists no answered prayer for a question about unanswered ones', async () => {
+    const { results } = await askJournal(context, 'which prayers haven’t been answered');
+    expect(new Set(results.map(({ kind, answeredDate }) => `${kind} ${answeredDate}`))).toEqual(
+      new Set(['prayer null']),
+    );
   });
 
   test('lists only the notes of a named speaker', async () => {

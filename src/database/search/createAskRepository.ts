@@ -13,8 +13,8 @@ export interface AskRepository {
 
 const RESULT_LIMIT = 10;
 
-function countMatches({ title, lesson, answer, body }: MarkedDocument): number {
-  return title.ranges.length + lesson.ranges.length + answer.ranges.length + body.ranges.length;
+function listMatches({ title, themes, lesson, answer, body }: MarkedDocument): string[] {
+  return [title, themes, lesson, answer, body].flatMap(listMatchedWords);
 }
 
 export function createAskRepository(context: RepositoryContext): AskRepository {
@@ -36,7 +36,8 @@ export function createAskRepository(context: RepositoryContext): AskRepository {
         const getScore = ({ documentId }: MarkedDocument): number =>
           ranks.find(({ id }) => id === documentId)?.score ?? 0;
         documents.sort(
-          (left, right) => getScore(right) - getScore(left) || countMatches(right) - countMatches(left),
+          (left, right) =>
+            getScore(right) - getScore(left) || listMatches(right).length - listMatches(left).length,
         );
 
         const isKeyword = createKeywordTest(keywords);
@@ -45,9 +46,7 @@ export function createAskRepository(context: RepositoryContext): AskRepository {
           const candidates = filters.kind === 'answer' ? [answer, body] : [lesson, body, answer];
           return toJournalResult(document, kind, chooseSnippet(candidates, isKeyword));
         });
-        const matchedWords = results.flatMap(({ title, snippet }) =>
-          [title, snippet].flatMap(listMatchedWords),
-        );
+        const matchedWords = documents.flatMap(listMatches);
         return { results, relatedWords: findMatchedRelatedWords(matchedWords, keywords) };
       }),
   };

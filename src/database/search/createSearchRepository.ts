@@ -9,7 +9,7 @@ import type {
 } from '../../models/JournalSearch';
 import { readAccessiblePrayers } from '../prayers/prayerAccess';
 import type { RepositoryContext } from '../RepositoryContext';
-import { buildFilterCondition, type QueryScope } from './filterConditions';
+import { buildFilterCondition, type QueryScope, SHOWN_DATE } from './filterConditions';
 import { type IndexTable, selectMarkedDocuments, toJournalResult } from './markedDocuments';
 import { QueryParams } from './QueryParams';
 
@@ -97,7 +97,8 @@ export function createSearchRepository(context: RepositoryContext): SearchReposi
     const params = new QueryParams();
     const rows = await context.database.getAll<{ id: number; totalCount: number }>(
       `WITH hit AS MATERIALIZED (
-         SELECT document.id, document.date, ${buildAllTermsCondition('title themes', query, params)} AS is_heading
+         SELECT document.id, ${SHOWN_DATE} AS date,
+           ${buildAllTermsCondition('title themes', query, params)} AS is_heading
          FROM search_documents AS document
          WHERE ${buildMatchCondition(kind, query, params)}
            AND ${buildKindCondition(kind, filters, { sources, params })}
@@ -115,7 +116,9 @@ export function createSearchRepository(context: RepositoryContext): SearchReposi
     );
     const results = documents.map((document) => {
       const isPart = kind === 'lesson' || kind === 'answer';
-      const candidates = isPart ? [document[kind]] : [document.body, document.lesson];
+      const candidates = isPart
+        ? [document[kind]]
+        : [document.body.text === '' ? document.lesson : document.body];
       return toJournalResult(document, kind, chooseSnippet(candidates));
     });
     return { kind, totalCount: rows[0]?.totalCount ?? 0, results };

@@ -11,6 +11,18 @@ export interface QueryScope {
   params: QueryParams;
 }
 
+/** The date on a `document`'s card, by which equal results are ordered. */
+export const SHOWN_DATE = 'coalesce(document.answered_date, document.date)';
+
+const KIND_CONDITIONS: Record<NonNullable<JournalFilters['kind']>, string> = {
+  note: `document.kind = 'note'`,
+  reflection: `document.kind = 'reflection'`,
+  lesson: `document.kind IN ('note', 'reflection')`,
+  prayer: `document.kind = 'prayer'`,
+  answer: 'document.answered_date IS NOT NULL',
+  unanswered: `document.kind = 'prayer' AND document.answered_date IS NULL`,
+};
+
 const REFLECTION_REFS = `(
   SELECT study_sessions.id AS session_id, value ->> 'book' AS book, value ->> 'chapter' AS chapter,
     value ->> 'verseStart' AS verse_start, coalesce(value ->> 'verseEnd', value ->> 'verseStart') AS verse_end,
@@ -75,8 +87,7 @@ export function buildFilterCondition(filters: JournalFilters, scope: QueryScope)
   const { sources, params } = scope;
   const { dates, speakers, theme, kind } = filters;
   const conditions = [`NOT (${buildLockedCondition(sources)})`];
-  if (kind === 'answer') conditions.push('document.answered_date IS NOT NULL');
-  else conditions.push(kind ? `document.kind = ${params.bindValue(kind)}` : `document.kind <> 'series'`);
+  conditions.push(kind ? KIND_CONDITIONS[kind] : `document.kind <> 'series'`);
   if (speakers) conditions.push(`document.speaker_key IN ${params.bindList(speakers.map(({ key }) => key))}`);
   for (const refCondition of listRefConditions(filters, params)) {
     conditions.push(buildRefCondition(refCondition, sources));

@@ -1,12 +1,18 @@
 import type { SqlExecutor } from '../../device/SqlDatabase';
 import { getNoteTitle } from '../../domain/notes/getNoteTitle';
-import { MATCH_END, MATCH_START, mergeSnippets, parseMarkedText } from '../../domain/search/snippets';
+import {
+  listMatchedItems,
+  MATCH_END,
+  MATCH_START,
+  mergeSnippets,
+  parseMarkedText,
+} from '../../domain/search/snippets';
 import type { JournalKind, JournalResult, Snippet } from '../../models/JournalSearch';
 import type { VerseRef } from '../../models/VerseRef';
 import { QueryParams } from './QueryParams';
 
 export type IndexTable = 'search_stems' | 'search_words';
-type MarkedColumn = 'title' | 'lesson' | 'answer' | 'body';
+type MarkedColumn = 'title' | 'themes' | 'lesson' | 'answer' | 'body';
 
 /** An indexed item whose texts carry the ranges that matched. */
 export interface MarkedDocument
@@ -23,7 +29,7 @@ type DocumentRow = TextRow &
   Omit<MarkedDocument, MarkedColumn | 'isPrivate'> & { isPrivate: number; passages: string | null };
 
 /** The position of each column in the index tables. */
-const COLUMN_INDEXES: Record<MarkedColumn, number> = { title: 0, lesson: 3, answer: 4, body: 5 };
+const COLUMN_INDEXES: Record<MarkedColumn, number> = { title: 0, themes: 1, lesson: 3, answer: 4, body: 5 };
 
 function selectMarkedTexts(
   executor: SqlExecutor,
@@ -54,7 +60,7 @@ export async function selectMarkedDocuments(
     `SELECT document.id AS documentId, document.source_id AS id, document.kind, document.date,
        document.answered_date AS answeredDate, document.is_private AS isPrivate,
        coalesce(notes.speaker, '') AS speaker, coalesce(notes.passages, study_sessions.passages) AS passages,
-       texts.title, texts.lesson, texts.answer, texts.body
+       texts.title, texts.themes, texts.lesson, texts.answer, texts.body
      FROM json_each(?) AS position
      CROSS JOIN search_documents AS document ON document.id = position.value
      CROSS JOIN search_texts AS texts ON texts.id = document.id
@@ -81,6 +87,7 @@ export async function selectMarkedDocuments(
         passages && row.title.trim() === ''
           ? parseMarkedText(getNoteTitle({ title: '', passages: JSON.parse(passages) as VerseRef[] }))
           : markColumn('title'),
+      themes: markColumn('themes'),
       lesson: markColumn('lesson'),
       answer: markColumn('answer'),
       body: markColumn('body'),
@@ -94,5 +101,15 @@ export function toJournalResult(
   snippet: Snippet,
 ): JournalResult {
   const { id, title, speaker, date, answeredDate, isPrivate } = document;
-  return { kind, id, title, snippet, speaker, date, answeredDate, isPrivate };
+  return {
+    kind,
+    id,
+    title,
+    snippet,
+    matchedThemes: listMatchedItems(document.themes),
+    speaker,
+    date,
+    answeredDate,
+    isPrivate,
+  };
 }

@@ -1,17 +1,17 @@
 import type { SqlExecutor } from '../../device/SqlDatabase';
-import { listRelatedWords } from '../../domain/search/themeMap';
+import { listRelatedWords, listSynonyms } from '../../domain/search/themeMap';
 import type { Keyword, Question } from '../../models/JournalSearch';
 import type { PrayerSources } from '../prayers/prayerAccess';
-import { buildFilterCondition, buildLockedCondition, buildPassageRank } from './filterConditions';
+import { buildFilterCondition, buildLockedCondition, buildPassageRank, SHOWN_DATE } from './filterConditions';
 import { QueryParams } from './QueryParams';
 
-export interface RankedDocument {
+interface RankedDocument {
   id: number;
   score: number;
 }
 
-/** Below 1, so that a related word in a title still scores less than the exact word in a body. */
-const HEADING_BONUS = 0.6;
+/** Below 1/2, so that a synonym in a title still scores less than the exact word in a body. */
+const HEADING_BONUS = 0.45;
 const PASSAGE_BONUS = 1;
 
 function toAnyPhraseExpression(phrases: string[]): string {
@@ -59,9 +59,10 @@ export async function rankDocuments(
   { keywords, filters }: Question,
   { sources, limit }: { sources: PrayerSources; limit: number },
 ): Promise<RankedDocument[]> {
-  // An exact match satisfies both of a keyword's expressions, and a related word only the second.
+  // An exact match satisfies all of a keyword's expressions, a synonym two, and any other related word one.
   const expressions = keywords.flatMap((keyword) => [
     toAnyPhraseExpression([keyword.text]),
+    toAnyPhraseExpression([...new Set([keyword.text, ...listSynonyms(keyword)])]),
     buildKeywordExpression([keyword]),
   ]);
   const weights = await selectWeights(executor, [...new Set(expressions)], sources);
@@ -85,7 +86,7 @@ export async function rankDocuments(
     `SELECT document.id, ${scoreTerms.join(' + ')} AS score
      FROM ${candidates}
      WHERE ${buildFilterCondition(filters, { sources, params })}
-     ORDER BY score DESC, document.date DESC, document.id DESC
+     ORDER BY score DESC, ${SHOWN_DATE} DESC, document.id DESC
      LIMIT ${params.bindValue(limit)}`,
     params.values,
   );

@@ -19,11 +19,17 @@ const COMMON_NOUNS = /^(?:job|acts|numbers|judges|mark|psalm|revelation)$/;
 const DISTINCT_NAMES =
   /^(?:\d.*|.*ians|genesis|exodus|leviticus|deuteronomy|psalms|proverbs|ecclesiastes|song.*|lamentations|romans|hebrews)$/i;
 
+/** The same words, which within a sentence are capitalised only as books. */
+const CAPITALISED_NOUNS = /^(?:Job|Acts|Numbers|Judges|Revelation)$/;
+
 /** The first book that `text` names without a chapter. "Daniel" is a book only after a word such as "in". */
 export function findBookMention(text: string): BookMention | null {
   for (const match of text.matchAll(BOOK_PATTERN)) {
     const [phrase, cue, name = ''] = match;
-    const isBook = DISTINCT_NAMES.test(name) || (cue && (/of $/i.test(cue) || !COMMON_NOUNS.test(name)));
+    const isBook =
+      DISTINCT_NAMES.test(name) ||
+      (match.index > 0 && CAPITALISED_NOUNS.test(name)) ||
+      (cue && (/of $/i.test(cue) || !COMMON_NOUNS.test(name)));
     const book = isBook ? findBook(name) : undefined;
     if (book) return { book: book.number, startIndex: match.index, endIndex: match.index + phrase.length };
   }

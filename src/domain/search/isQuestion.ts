@@ -3,7 +3,7 @@ const QUESTION_PATTERNS = [
   /^(?:what|when|where|which|who|why|how|did|have|has|is|was|were|can|should|show|find|any|anything)\b\S* \S+ \S/,
   /\b(?:notes?|sermons?|messages?|prayers?|lessons?|reflections?) (?:on|about|from|by|for|in|where) \S/,
   /\b(?:(?:this|last|past) (?:\w+ )?(?:week|month|year|sunday)|past \d+ day|(?:in|since) (?:19|20)\d\d)/,
-  /\banswered prayers?\b/,
+  /answered prayers?\b/,
 ];
 
 /** Whether `query` reads as a question for Ask rather than as words to search for. */

@@ -57,6 +57,7 @@ test.each([
   ['sermons from the book of Job', 18],
   ['notes in 1 John', 62],
   ['what did I learn in Daniel', 27],
+  ['what did I learn about Job', 18],
   ['a job for Daniel', undefined],
   ['prayers on job hunting', undefined],
 ])('reads the book of %j as %j', (text, expectedBook) => {
@@ -66,6 +67,9 @@ test.each([
 test.each([
   ['which prayers were answered in March', 'answer', []],
   ['what did I pray about last week', 'prayer', []],
+  ['which prayers have not been answered', 'unanswered', []],
+  ['prayers that are still unanswered', 'unanswered', []],
+  ['What have I learned?', 'lesson', []],
   ['prayers about money', 'prayer', ['money']],
   ['my reflections about hope', 'reflection', ['hope']],
   ['sermons about prayer', 'note', ['prayer']],

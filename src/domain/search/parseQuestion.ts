@@ -13,10 +13,12 @@ interface QuestionContext {
   speakers: readonly SpeakerOption[];
 }
 
-const PRAYER_WORDS = /\b(?:prayers?|pray(?:ed|ing)?)\b/gi;
-
 /** In order of precedence. "What did I learn about prayer" matches none: there, prayer is the subject. */
 const KIND_PATTERNS: readonly [NonNullable<JournalFilters['kind']>, RegExp][] = [
+  [
+    'unanswered',
+    /^(?:my |show )?unanswered prayers|\bprayers\b.*(?:\bunanswered|(?:\bnot|n['’]t) (?:yet |been )*answered)\b/i,
+  ],
   [
     'answer',
     /\b(?:prayers?\b.*\banswer(?:ed)?|^answered|(?:was|were|been|got|god|my) answered|answers? to prayers?)\b/i,
@@ -32,10 +34,12 @@ const KIND_PATTERNS: readonly [NonNullable<JournalFilters['kind']>, RegExp][] = 
 
 const KIND_WORDS: Partial<Record<NonNullable<JournalFilters['kind']>, RegExp>> = {
   answer: /\b(?:prayers?|answer(?:s|ed)?|god)\b/gi,
-  prayer: PRAYER_WORDS,
+  unanswered: /\b(?:prayers|(?:un)?answered|still|yet|hasn['’]t|weren['’]t)\b/gi,
+  prayer: /\b(?:prayers?|pray(?:ed|ing)?)\b/gi,
   reflection: /\breflect(?:ions?|ed)?\b/gi,
 };
 
+const LESSON_WORD = /\b(?:learn(?:ed|t|ing)?|lessons?)\b/i;
 const SUBJECT_CUE = /\b(?:about|on|of) $/i;
 const HOLIDAY = /\b(?:christmas|easter)\b/i;
 
@@ -88,5 +92,8 @@ export function parseQuestion(text: string, { currentDate, speakers }: QuestionC
     consumeSpan(bookMention);
   }
 
-  return { keywords: extractKeywords(remainder), filters };
+  // With a subject, a prayer may be where it was learned. Without one, the question asks for the lessons.
+  const keywords = extractKeywords(remainder);
+  if (!kind && keywords.length === 0 && LESSON_WORD.test(remainder)) filters.kind = 'lesson';
+  return { keywords, filters };
 }

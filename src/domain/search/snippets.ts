@@ -4,7 +4,7 @@ import type { Snippet } from '../../models/JournalSearch';
 export const MATCH_START = '\ufdd0';
 export const MATCH_END = '\ufdd1';
 
-const SNIPPET_LENGTH = 130;
+const SNIPPET_LENGTH = 110;
 const MAX_LEAD_LENGTH = 50;
 const SHORT_LEAD_LENGTH = 24;
 
@@ -24,6 +24,15 @@ export function listMatchedWords({ text, ranges }: Snippet): string[] {
   return ranges.map(({ startIndex, endIndex }) => text.slice(startIndex, endIndex).toLowerCase());
 }
 
+/** The items of a comma-separated list that hold a match. */
+export function listMatchedItems({ text, ranges }: Snippet): string[] {
+  return [...text.matchAll(/[^,]+/g)]
+    .filter((item) =>
+      ranges.some(({ startIndex }) => startIndex >= item.index && startIndex < item.index + item[0].length),
+    )
+    .map(([item]) => item.trim());
+}
+
 /** The start of the match's sentence when that is near, or else a word boundary shortly before the match. */
 function findSnippetStart(text: string, matchIndex: number): number {
   const leadIndex = Math.max(0, matchIndex - MAX_LEAD_LENGTH);
@@ -34,16 +43,23 @@ function findSnippetStart(text: string, matchIndex: number): number {
   return spaceIndex < 0 ? matchIndex : Math.min(spaceIndex + 1, matchIndex);
 }
 
-/** Cuts `source` to about two lines around the range at `rangeIndex`, with an ellipsis at each cut. */
+/** The last sentence end within the length limit, unless it is early; or else the last word boundary. */
+function findSnippetEnd(text: string, startIndex: number, matchEndIndex: number): number {
+  const limitIndex = Math.max(startIndex + SNIPPET_LENGTH, matchEndIndex);
+  if (limitIndex >= text.length) return text.length;
+  const earliestIndex = Math.max(startIndex + SNIPPET_LENGTH / 2, matchEndIndex);
+  const tail = text.slice(earliestIndex, limitIndex + 1);
+  const boundary = [...tail.matchAll(/[.!?] /g)].pop() ?? [...tail.matchAll(/[,;:]? /g)].pop();
+  return boundary ? earliestIndex + boundary.index : limitIndex;
+}
+
+/** Cuts `source` to two or three lines around the range at `rangeIndex`, with an ellipsis at each cut. */
 function cropSnippet(source: Snippet, rangeIndex: number): Snippet {
   const { text, ranges } = source;
   if (text.length <= SNIPPET_LENGTH) return source;
   const anchor = ranges[rangeIndex] ?? { startIndex: 0, endIndex: 0 };
   const startIndex = findSnippetStart(text, anchor.startIndex);
-  const limitIndex = Math.max(startIndex + SNIPPET_LENGTH, anchor.endIndex);
-  const spaceIndex = text.lastIndexOf(' ', limitIndex);
-  const isCutAtSpace = limitIndex < text.length && spaceIndex > startIndex && spaceIndex >= anchor.endIndex;
-  const endIndex = isCutAtSpace ? spaceIndex : limitIndex;
+  const endIndex = findSnippetEnd(text, startIndex, anchor.endIndex);
 
   const prefix = startIndex > 0 ? '…' : '';
   const offset = prefix.length - startIndex;

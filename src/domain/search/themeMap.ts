@@ -2,6 +2,7 @@ import { THEME_WORDS } from '../../data/themeWords';
 import type { Keyword } from '../../models/JournalSearch';
 import { splitQueryWords, toStemKey } from './queryWords';
 
+const SYNONYM_COUNT = 3;
 const MAX_RELATED_WORD_COUNT = 3;
 
 let themeNamesByStem: Map<string, string[]> | undefined;
@@ -32,6 +33,14 @@ export function findThemeNames(phrase: string): string[] {
 /** The words of a keyword's themes, other than the keyword. */
 export function listRelatedWords({ text, themeNames }: Keyword): string[] {
   return [...new Set(themeNames.flatMap(listThemeWords))].filter((word) => word !== text);
+}
+
+/** The keyword's synonyms: a theme's name and its two nearest words, when the keyword is one of those. */
+export function listSynonyms({ text, themeNames }: Keyword): string[] {
+  return themeNames
+    .map((themeName) => listThemeWords(themeName).slice(0, SYNONYM_COUNT))
+    .filter((words) => words.map(toStemKey).includes(toStemKey(text)))
+    .flat();
 }
 
 /** Returns a test for whether a matched word is one of `keywords`, in any inflection. */

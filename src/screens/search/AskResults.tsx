@@ -3,10 +3,11 @@ import { StyleSheet } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
+import { Chip } from '../../components/Chip';
+import { ChipRow } from '../../components/ChipRow';
 import { EmptyState } from '../../components/EmptyState';
 import { QueryView } from '../../components/QueryView';
-import { Row, Stack } from '../../components/Stack';
-import { Tag } from '../../components/Tag';
+import { Stack } from '../../components/Stack';
 import { SPACING } from '../../constants/dimensions';
 import type { QuestionPart } from '../../domain/search/refineQuestion';
 import { useAskAnswer } from '../../hooks/useJournalSearch';
@@ -21,33 +22,33 @@ interface AskResultsProps {
   onSearch(): void;
 }
 
-function KeywordTags({
+function KeywordChips({
   keywords,
   onRemovePart,
 }: Pick<AskResultsProps, 'onRemovePart'> & { keywords: Keyword[] }): ReactElement {
   const themeNames = [...new Set(keywords.flatMap((keyword) => keyword.themeNames))];
   return (
-    <Row isWrapping style={styles.tags}>
+    <ChipRow isWrapping>
       {keywords.map(({ text }) => (
-        <Tag
+        <Chip
           key={text}
-          tone="primary"
-          icon="x"
+
+          trailingIcon="x"
           label={`“${text}”`}
           accessibilityLabel={`Remove the word ${text}`}
           onPress={() => onRemovePart(`keyword:${text}`)}
         />
       ))}
       {themeNames.map((name) => (
-        <Tag
+        <Chip
           key={name}
-          icon="x"
+          trailingIcon="x"
           label={`Related: ${name}`}
           accessibilityLabel={`Remove words related to ${name}`}
           onPress={() => onRemovePart(`theme:${name}`)}
         />
       ))}
-    </Row>
+    </ChipRow>
   );
 }
 
@@ -98,7 +99,7 @@ export function AskResults({ text, question, onRemovePart, onSearch }: AskResult
           footer={results.length > 0 && searchButton}
           header={
             <Stack gap="none">
-              <KeywordTags keywords={question.keywords} onRemovePart={onRemovePart} />
+              <KeywordChips keywords={question.keywords} onRemovePart={onRemovePart} />
               <PassageLink refs={question.filters.passage} />
               {results.length > 0 && <AnswerSummary relatedWords={relatedWords} />}
             </Stack>
@@ -110,6 +111,5 @@ export function AskResults({ text, question, onRemovePart, onSearch }: AskResult
 }
 
 const styles = StyleSheet.create({
-  tags: { rowGap: 0 },
   summary: { paddingTop: SPACING.xs, paddingBottom: SPACING.md },
 });

@@ -27,6 +27,8 @@ const KIND_LABELS = {
   note: 'Sermons',
   prayer: 'Prayers',
   answer: 'Answered prayers',
+  unanswered: 'Not yet answered',
+  lesson: 'Lessons',
   reflection: 'Reflections',
 };
 

@@ -7,6 +7,7 @@ import { Card } from '../../components/Card';
 import { IconTile } from '../../components/IconTile';
 import { MarkedText } from '../../components/MarkedText';
 import { Row, Stack } from '../../components/Stack';
+import { Tag } from '../../components/Tag';
 import { SIZES, SPACING } from '../../constants/dimensions';
 import { formatDate } from '../../domain/dates/formatDates';
 import { formatReferences } from '../../domain/references/formatReferences';
@@ -40,7 +41,7 @@ export function ResultCard({ result, onOpen }: { result: SearchResult; onOpen():
     const label = joinCaption(formatReferences([result.ref]), result.version);
     return <VerseResultCard label={label} content={result} onPress={onOpen} />;
   }
-  const { kind, title, snippet } = result;
+  const { kind, title, snippet, matchedThemes } = result;
   const caption = formatCaption(result);
   return (
     <Card
@@ -60,6 +61,13 @@ export function ResultCard({ result, onOpen }: { result: SearchResult; onOpen():
         <View style={styles.quotation}>
           <MarkedText {...snippet} />
         </View>
+      )}
+      {matchedThemes.length > 0 && (
+        <Row isWrapping>
+          {matchedThemes.map((theme) => (
+            <Tag key={theme} label={theme} />
+          ))}
+        </Row>
       )}
     </Card>
   );

@@ -1,4 +1,5 @@
-import type { ComponentProps, ReactElement, ReactNode } from 'react';
+import type { FlashListRef } from '@shopify/flash-list';
+import { useEffect, useRef, type ComponentProps, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Button } from '../../components/Button';
@@ -13,6 +14,9 @@ import { PrivatePrayersHint } from './PrivatePrayersHint';
 import { ResultCard } from './ResultCard';
 import { GROUP_LABELS } from './resultKinds';
 import { useOpenResult } from './useOpenResult';
+
+/** The list returns to its top when these change, as after a new filter, but not when a page is added. */
+const TOP_ITEM_COUNT = 4;
 
 /** A group stands for its heading. */
 type ListItem = SearchResult | ResultGroup;
@@ -64,6 +68,12 @@ export function ResultList({
 }: ResultListProps): ReactElement {
   const openResult = useOpenResult();
   const { addQuery } = useRecentQueries('journal');
+  const listRef = useRef<FlashListRef<ListItem>>(null);
+  const topKeys = items.slice(0, TOP_ITEM_COUNT).map(getItemKey).join();
+
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [text, topKeys]);
 
   function renderItem({ item }: { item: ListItem }): ReactElement {
     if ('results' in item) return <GroupHeading group={item} onShowAll={onShowAll} />;
@@ -80,6 +90,7 @@ export function ResultList({
 
   return (
     <ScreenList
+      ref={listRef}
       data={items}
       renderItem={renderItem}
       keyExtractor={getItemKey}

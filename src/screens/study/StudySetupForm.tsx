@@ -2,18 +2,20 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
-import { Chip } from '../../components/Chip';
-import { ChipRow } from '../../components/ChipRow';
 import { Screen, ScreenFooter } from '../../components/Screen';
 import { ScrollContent } from '../../components/ScrollContent';
 import { SectionLabel } from '../../components/SectionLabel';
+import { SegmentedControl } from '../../components/SegmentedControl';
 import { Stack } from '../../components/Stack';
 import { type BlockerSetup, getBlockingObstacle } from '../../services/blockerSetup';
 import type { StudyOptions, StudySession } from '../../models/StudySession';
 import { BlockingOptions } from './BlockingOptions';
 import { ReadingChoice, type ReadingOption } from './ReadingChoice';
 
-const DURATIONS = [15, 30, 45, 60, null];
+const DURATION_OPTIONS = [15, 30, 45, 60, null].map((value) => ({
+  value,
+  label: String(value ?? 'No limit'),
+}));
 const DEFAULT_MINUTES = 15;
 
 interface StudySetupFormProps {
@@ -57,19 +59,14 @@ export function StudySetupForm({
         <AppText variant="note">
           Read without hurry, write down what stays with you, and end in prayer.
         </AppText>
-        <Stack role="radiogroup" aria-label="How long" gap="xs">
-          <SectionLabel>How long</SectionLabel>
-          <ChipRow isWrapping>
-            {DURATIONS.map((duration) => (
-              <Chip
-                key={duration ?? 'unlimited'}
-                role="radio"
-                label={duration === null ? 'No limit' : `${duration} min`}
-                isSelected={duration === minutes}
-                onPress={() => setMinutes(duration)}
-              />
-            ))}
-          </ChipRow>
+        <Stack gap="sm">
+          <SectionLabel>Minutes</SectionLabel>
+          <SegmentedControl
+            label="Minutes"
+            options={DURATION_OPTIONS}
+            value={minutes}
+            onChange={setMinutes}
+          />
         </Stack>
         <ReadingChoice options={readingOptions} value={reading} onChange={setReading} />
         <BlockingOptions
