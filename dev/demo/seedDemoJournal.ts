@@ -19,7 +19,7 @@ import demoPrayers from './demoPrayers.json';
 import demoReflections from './demoReflections.json';
 
 /** The day after the newest entry of the demo files. The evaluation questions are asked on it. */
-export const DEMO_DATE = '2027-01-11';
+const DEMO_DATE = '2027-01-11';
 
 const MINUTE_MS = 60_000;
 

@@ -9,7 +9,7 @@ const ABANDON_TIMEOUT_HOURS = 12;
 const PRAYER_RING_SECONDS = 300;
 
 /** Never negative, since the device's clock can be set back. */
-export function getElapsedSeconds(startedAt: Timestamp, now: Date): number {
+function getElapsedSeconds(startedAt: Timestamp, now: Date): number {
   return Math.max(0, Math.floor((now.getTime() - Date.parse(startedAt)) / 1000));
 }
 
