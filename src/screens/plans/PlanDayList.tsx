@@ -25,9 +25,11 @@ export function PlanDayList({ plan, currentDate }: { plan: Plan; currentDate: Ca
   const [filter, setFilter] = useState<DayFilter>(
     unreadDays.some((day) => day.date < currentDate) ? 'unread' : 'all',
   );
-  const [isTodayVisible, setIsTodayVisible] = useState(true);
+  // Indexes, not items: the list reports them after a delay, by which time a marked row may be gone.
+  const [visibleIndexes, setVisibleIndexes] = useState<(number | null)[] | null>(null);
   const days = filter === 'all' ? plan.days : unreadDays;
   const todayIndex = days.findIndex((day) => day.date === currentDate);
+  const canJumpToToday = todayIndex >= 0 && visibleIndexes?.includes(todayIndex) === false;
 
   return (
     <>
@@ -37,9 +39,7 @@ export function PlanDayList({ plan, currentDate }: { plan: Plan; currentDate: Ca
         keyExtractor={(day) => String(day.index)}
         hasFloatingButton
         onViewableItemsChanged={({ viewableItems }) =>
-          setIsTodayVisible(
-            viewableItems.length === 0 || viewableItems.some(({ item }) => item.date === currentDate),
-          )
+          setVisibleIndexes(viewableItems.map(({ index }) => index))
         }
         ListHeaderComponent={
           <Stack>
@@ -79,7 +79,7 @@ export function PlanDayList({ plan, currentDate }: { plan: Plan; currentDate: Ca
           );
         }}
       />
-      {todayIndex >= 0 && !isTodayVisible && (
+      {canJumpToToday && (
         <FloatingButton
           label="Today"
           accessibilityLabel="Jump to today"

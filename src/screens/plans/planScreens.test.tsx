@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { injectWriteFailure } from '../../../test/injectWriteFailure';
 import { pressControl } from '../../../test/pressControl';
@@ -102,11 +102,21 @@ describe('plan options', () => {
     expect(await screen.findByRole('button', { name: 'Start date, Today' })).toBeOnTheScreen();
   });
 
+  it('schedules a reminder that opens the plan', async () => {
+    const { services } = await renderScreen(STARTER_OPTIONS, { seed: startPlans });
+    await pressControl(/^Add a reminder/);
+    await pressControl(/^Save/);
+    await waitFor(() =>
+      expect(services.notificationScheduler.scheduled).toMatchObject([{ url: 'sheaf://plan/starter' }]),
+    );
+  });
+
   it('opts in to counting toward the year', async () => {
-    await renderScreen(STARTER_OPTIONS, { seed: startPlans });
-    const name = 'Count toward Bible in a year';
-    fireEvent(await screen.findByRole('switch', { name, checked: false }), 'valueChange', true);
-    expect(await screen.findByRole('switch', { name, checked: true })).toBeOnTheScreen();
+    const { context } = await renderScreen(STARTER_OPTIONS, { seed: startPlans });
+    fireEvent(await screen.findByLabelText('Count toward Bible in a year'), 'valueChange', true);
+    await waitFor(async () =>
+      expect((await createPlanRepository(context).getPlan('starter'))?.countsToYearly).toBe(true),
+    );
   });
 
   it('ends a plan after confirmation', async () => {
