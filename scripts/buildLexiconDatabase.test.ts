@@ -2,8 +2,8 @@ import { createDictionaryRepository } from '../src/database/lexicon/createDictio
 import { isValidVerseRef } from '../src/domain/references/verseRefs';
 import type { DictionaryEntry } from '../src/models/Dictionary';
 import { openAssetDatabase } from '../test/createTestDatabase';
-import { collectKjvWords } from './lexicon/collectKjvWords';
 import { hasDatedTerm } from './lexicon/hasDatedTerm';
+import { measureCoverage } from './lexicon/measureCoverage';
 
 const database = openAssetDatabase('lexicon.db');
 const dictionary = createDictionaryRepository(database);
@@ -52,14 +52,10 @@ describe('the dictionary', () => {
   });
 
   it('covers at least 95% of the distinct words of the KJV', async () => {
-    const verses = await openAssetDatabase('scripture.db').getAll<{ text: string }>(
-      "SELECT text FROM bible_verses WHERE version = 'KJV'",
-    );
-    const words = [...collectKjvWords(verses.map((verse) => verse.text)).keys()];
-    const matches = await Promise.all(words.map((word) => dictionary.lookUpWord(word)));
+    const { wordCount, coveredCount } = await measureCoverage(openAssetDatabase('scripture.db'), dictionary);
 
-    expect(words.length).toBeGreaterThan(12_000);
-    expect(matches.filter((match) => match.length > 0).length / words.length).toBeGreaterThanOrEqual(0.95);
+    expect(wordCount).toBeGreaterThan(12_000);
+    expect(coveredCount / wordCount).toBeGreaterThanOrEqual(0.95);
   });
 
   it('has a summary in every entry', () => {

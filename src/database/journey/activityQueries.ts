@@ -79,15 +79,15 @@ export function listTopThemes(
   );
 }
 
-/** The years that have anything for a review to show. */
+/** The years that have anything for a review to show, with repeats. */
 export async function listActiveYears(database: SqlExecutor, sources: PrayerSources): Promise<number[]> {
   const rows = await database.getAll<{ year: string }>(
-    `SELECT substr(date, 1, 4) AS year FROM notes WHERE deleted_at IS NULL
-     UNION SELECT substr(day, 1, 4) FROM reading_days
-     UNION SELECT substr(date, 1, 4) FROM study_sessions WHERE ${STUDIED_CONDITION}
-     UNION SELECT substr(date, 1, 4) FROM ${sources.prayers}
-     UNION SELECT substr(answered_date, 1, 4) FROM ${sources.prayers} WHERE status = 'answered'
-     UNION SELECT substr(day, 1, 4) FROM ${sources.logs}`,
+    `SELECT DISTINCT substr(date, 1, 4) AS year FROM notes WHERE deleted_at IS NULL
+     UNION ALL SELECT DISTINCT substr(day, 1, 4) FROM reading_days
+     UNION ALL SELECT DISTINCT substr(date, 1, 4) FROM study_sessions WHERE ${STUDIED_CONDITION}
+     UNION ALL SELECT DISTINCT substr(date, 1, 4) FROM ${sources.prayers}
+     UNION ALL SELECT DISTINCT substr(answered_date, 1, 4) FROM ${sources.prayers} WHERE status = 'answered'
+     UNION ALL SELECT DISTINCT substr(day, 1, 4) FROM ${sources.logs}`,
   );
   // The first and last instant of a UTC month span every local year that the month has readings in.
   const planMonths = await database.getAll<{ firstReadAt: Timestamp; lastReadAt: Timestamp }>(

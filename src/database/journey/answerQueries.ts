@@ -26,3 +26,10 @@ export function listAnsweredPrayers(
     previousPrayer ? [previousPrayer.answeredDate, previousPrayer.id, limit] : [limit],
   );
 }
+
+export async function countAnsweredPrayers(database: SqlExecutor, sources: PrayerSources): Promise<number> {
+  const row = await database.getFirst<{ prayerCount: number }>(
+    `SELECT count(*) AS prayerCount FROM ${getAnswerSource(sources)}`,
+  );
+  return row?.prayerCount ?? 0;
+}

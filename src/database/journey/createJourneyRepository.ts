@@ -6,12 +6,12 @@ import type { AnsweredPrayer, Journey, JourneyDay, Lesson } from '../../models/J
 import { readAccessiblePrayers, type PrayerSources } from '../prayers/prayerAccess';
 import type { RepositoryContext } from '../RepositoryContext';
 import { listActiveYears, listPrayedDates, listReadingVisits, listTopThemes } from './activityQueries';
-import { getAnswerSource, listAnsweredPrayers } from './answerQueries';
-import { LESSON_SOURCE, listLessons } from './lessonQueries';
+import { countAnsweredPrayers, listAnsweredPrayers } from './answerQueries';
+import { countLessons, listLessons } from './lessonQueries';
 
 export const JOURNEY_PAGE_SIZE = 30;
 const THEME_COUNT = 3;
-const ANSWERED_PRAYER_COUNT = 2;
+const ANSWERED_PRAYER_COUNT = 1;
 const LESSON_COUNT = 3;
 
 export interface JourneyRepository {
@@ -38,22 +38,15 @@ export function createJourneyRepository(context: RepositoryContext): JourneyRepo
     }));
   }
 
-  async function countRows(source: string): Promise<number> {
-    return (
-      (await database.getFirst<{ rowCount: number }>(`SELECT count(*) AS rowCount FROM ${source}`))
-        ?.rowCount ?? 0
-    );
-  }
-
   return {
     getJourney: (currentDate) =>
       readAccessiblePrayers(context, async (sources) => ({
         week: await getWeek(sources, currentDate),
         themes: await listTopThemes(database, sources, THEME_COUNT),
         answeredPrayers: await listAnsweredPrayers(database, sources, ANSWERED_PRAYER_COUNT),
-        answeredPrayerCount: await countRows(getAnswerSource(sources)),
+        answeredPrayerCount: await countAnsweredPrayers(database, sources),
         lessons: await listLessons(database, LESSON_COUNT),
-        lessonCount: await countRows(LESSON_SOURCE),
+        lessonCount: await countLessons(database),
         reviewYears: listReviewYears(await listActiveYears(database, sources), currentDate),
       })),
 

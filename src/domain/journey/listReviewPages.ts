@@ -3,8 +3,10 @@ import type { ReviewPage, YearReview } from '../../models/YearReview';
 import { formatCount } from '../text/formatText';
 import { shadeBooks } from './bookVisits';
 
-/** "Thou crownest the year with thy goodness." */
-export const CLOSING_VERSE_REF: VerseRef = { book: 19, chapter: 65, verseStart: 11 };
+/** "They are new every morning: great is thy faithfulness." */
+export const CLOSING_VERSE_REF: VerseRef = { book: 25, chapter: 3, verseStart: 22, verseEnd: 23 };
+
+const MAX_HEADLINE_THEME_COUNT = 2;
 
 type PageBuilder = (review: YearReview) => ReviewPage | null;
 
@@ -56,15 +58,18 @@ const buildBooksPage: PageBuilder = ({ books }) => {
   };
 };
 
-const buildThemesPage: PageBuilder = ({ themes: [topTheme] }) =>
-  topTheme
-    ? {
-        kind: 'themes',
-        label: 'What was on your heart',
-        headline: topTheme.count > 1 ? `${topTheme.label} kept returning` : 'The themes of your year',
-        caption: 'From the themes you gave your notes and prayers.',
-      }
-    : null;
+const buildThemesPage: PageBuilder = ({ themes }) => {
+  const [topTheme] = themes;
+  if (!topTheme) return null;
+  const topLabels = themes.filter(({ count }) => count === topTheme.count).map(({ label }) => label);
+  const hasClearLeaders = topTheme.count > 1 && topLabels.length <= MAX_HEADLINE_THEME_COUNT;
+  return {
+    kind: 'themes',
+    label: 'What was on your heart',
+    headline: hasClearLeaders ? `${joinList(topLabels)} kept returning` : 'The themes of your year',
+    caption: 'From the themes you gave your notes and prayers.',
+  };
+};
 
 const buildPrayerPage: PageBuilder = ({ prayedDates, prayerCount }) => {
   if (prayedDates.length + prayerCount === 0) return null;

@@ -15,7 +15,7 @@ const REVIEW_STYLES = html`
   <style>
     section { margin-bottom: 30pt; break-inside: avoid; }
     section h2 { margin: 0; font: 600 20pt/1.3 Georgia, 'Noto Serif', serif; }
-    .cover { padding: 46pt 24pt; border-radius: 16pt; background: #008080; color: #fff; text-align: center; }
+    .cover { padding: 120pt 24pt; border-radius: 16pt; background: #008080; color: #fff; text-align: center; }
     .cover .label, .cover h2 { color: #f6d58e; }
     .cover h2 { font-size: 60pt; }
     .cover .caption { color: #fff; font-size: 12pt; }
@@ -33,6 +33,8 @@ const REVIEW_STYLES = html`
     .days span { width: 7%; }
     .day { width: 9pt; height: 9pt; margin: 2pt 2pt; border-radius: 50%; background: #f0f2f3; }
     .day.prayed { background: #8a5a00; }
+    .lessons blockquote { margin: 14pt 0; color: #1c1e21; break-inside: avoid; }
+    .lessons .multiline { margin: 0; font-style: italic; }
     .theme { display: inline-block; margin: 3pt 4pt 3pt 0; font-size: 11pt; }
   </style>
 `;

@@ -22,7 +22,7 @@ export function OutlineRow({ line, isExpanded, onExpand }: OutlineRowProps): Rea
   const hiddenCount = line.refs.length - visibleRefs.length;
   return (
     <Stack gap="none" style={[styles.row, line.isNested && styles.nested]}>
-      {line.text !== '' && <AppText variant={line.isNested ? 'body' : 'bodyStrong'}>{line.text}</AppText>}
+      {line.text !== '' && <AppText variant={line.isNested ? 'body' : 'bodyMedium'}>{line.text}</AppText>}
       {line.refs.length > 0 && (
         <ReferenceTags refs={visibleRefs}>
           {hiddenCount > 0 && <Tag icon="plus" label={`${hiddenCount} more`} onPress={onExpand} />}

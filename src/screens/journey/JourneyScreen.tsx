@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { Card } from '../../components/Card';
 import { CardLabel } from '../../components/CardLabel';
@@ -7,6 +8,7 @@ import { QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
 import { ScrollContent } from '../../components/ScrollContent';
 import { TabHeader } from '../../components/TabHeader';
+import { SPACING } from '../../constants/dimensions';
 import { getYear } from '../../domain/journey/reviewYears';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useCurrentDate } from '../../hooks/useCurrentDate';
@@ -21,7 +23,7 @@ import { WeekCard } from './WeekCard';
 function ThemesCard({ themes }: { themes: LabelledCount[] }): ReactElement {
   const navigation = useAppNavigation();
   return (
-    <Card>
+    <Card style={styles.themesCard}>
       <CardLabel>Themes that keep returning</CardLabel>
       <CountBars
         items={themes}
@@ -57,3 +59,5 @@ export function JourneyScreen(): ReactElement {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ themesCard: { gap: 0, paddingBottom: SPACING.xs } });

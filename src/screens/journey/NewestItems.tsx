@@ -26,7 +26,7 @@ export function NewestAnswers({
   const navigation = useAppNavigation();
   const currentDate = useCurrentDate();
   return (
-    <ListGroup label="Answered prayers">
+    <ListGroup>
       {prayers.map(({ id, title, date, answeredDate }) => (
         <ListRow
           key={id}
@@ -41,7 +41,7 @@ export function NewestAnswers({
         <Button
           variant="link"
           size="small"
-          label={`Reread all ${formatCount(totalCount, 'answer')}`}
+          label={`Reread all ${formatCount(totalCount, 'answered prayer')}`}
           onPress={() => navigation.navigate('AnsweredPrayers')}
         />
       )}

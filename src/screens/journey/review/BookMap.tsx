@@ -47,7 +47,13 @@ function TestamentGrid({
         {testamentBooks.map(({ book, shade }) => (
           <View key={book.number} style={styles.cell}>
             <View style={[styles.tile, styles[shade]]}>
-              <AppText variant="tab" color={TEXT_COLORS[shade]} numberOfLines={1} allowFontScaling={false}>
+              <AppText
+                variant="tab"
+                color={TEXT_COLORS[shade]}
+                numberOfLines={1}
+                adjustsFontSizeToFit
+                allowFontScaling={false}
+              >
                 {book.shortName.replace(' ', '')}
               </AppText>
             </View>
@@ -86,7 +92,11 @@ export function BookMap({ books }: { books: BookVisits }): ReactElement {
 const useStyles = createThemedStyles((colors) => ({
   map: { marginVertical: 'auto' },
   // Rounded down, since six exact sixths can exceed the row and wrap.
-  cell: { width: `${Math.floor(1000 / COLUMN_COUNT) / 10}%`, padding: SPACING.xs / 2 },
+  cell: {
+    width: `${Math.floor(1000 / COLUMN_COUNT) / 10}%`,
+    paddingHorizontal: SIZES.border,
+    paddingVertical: SPACING.xs / 2,
+  },
   tile: {
     alignItems: 'center',
     paddingVertical: SPACING.xs,

@@ -1,6 +1,5 @@
 import { useRef, useState, type ReactElement } from 'react';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
+import { AccessibilityInfo, ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button } from '../../../components/Button';
@@ -25,13 +24,16 @@ export function ReviewPager({ children: pages, finalAction }: ReviewPagerProps):
   const insets = useSafeAreaInsets();
   const bottomInset = useBottomInset();
   const pageWidth = useWindowDimensions().width - insets.left - insets.right;
-  const isMotionReduced = useReducedMotion();
   const scrollViewRef = useRef<ScrollView>(null);
   const [pageIndex, setPageIndex] = useState(0);
 
-  function showPage(index: number, isAnimated = !isMotionReduced): void {
-    setPageIndex(index);
+  function scrollToPage(index: number, isAnimated: boolean): void {
     scrollViewRef.current?.scrollTo({ x: index * pageWidth, animated: isAnimated });
+  }
+
+  async function showPage(index: number): Promise<void> {
+    setPageIndex(index);
+    scrollToPage(index, !(await AccessibilityInfo.isReduceMotionEnabled()));
   }
 
   function trackOffset(offset: number): void {
@@ -50,7 +52,7 @@ export function ReviewPager({ children: pages, finalAction }: ReviewPagerProps):
         scrollEventThrottle={16}
         onScroll={({ nativeEvent }) => trackOffset(nativeEvent.contentOffset.x)}
         // A rotation changes pageWidth and leaves the offset between two pages.
-        onContentSizeChange={() => showPage(pageIndex, false)}
+        onContentSizeChange={() => scrollToPage(pageIndex, false)}
         style={styles.pager}
         contentContainerStyle={styles.pages}
       >
@@ -65,7 +67,7 @@ export function ReviewPager({ children: pages, finalAction }: ReviewPagerProps):
           icon="chevron-left"
           label="Previous page"
           isDisabled={pageIndex === 0}
-          onPress={() => showPage(pageIndex - 1)}
+          onPress={() => void showPage(pageIndex - 1)}
         />
         <Row
           accessible
@@ -82,7 +84,11 @@ export function ReviewPager({ children: pages, finalAction }: ReviewPagerProps):
           {pageIndex === pages.length - 1 ? (
             finalAction
           ) : (
-            <Button label="Next" accessibilityLabel="Next page" onPress={() => showPage(pageIndex + 1)} />
+            <Button
+              label="Next"
+              accessibilityLabel="Next page"
+              onPress={() => void showPage(pageIndex + 1)}
+            />
           )}
         </View>
       </Row>

@@ -22,7 +22,7 @@ export function ThemeCloud({ themes }: { themes: LabelledCount[] }): ReactElemen
     ...themes.filter((_, index) => index % 2 === 0),
   ];
   return (
-    <Row isWrapping gap="md" style={styles.cloud}>
+    <Row isWrapping gap="none" style={styles.cloud}>
       {arrangedThemes.map(({ label, count }, index) => (
         <AppText
           key={label}
@@ -39,5 +39,5 @@ export function ThemeCloud({ themes }: { themes: LabelledCount[] }): ReactElemen
 }
 
 const styles = StyleSheet.create({
-  cloud: { justifyContent: 'center', columnGap: SPACING.xl, marginVertical: 'auto' },
+  cloud: { justifyContent: 'center', columnGap: SPACING.xl, rowGap: SPACING.lg, marginVertical: 'auto' },
 });
