@@ -92,9 +92,11 @@ test('summarises what the file holds, without the trash', async () => {
   });
 });
 
-test('rejects a wrong password', async () => {
+test('rejects a wrong password and changes nothing', async () => {
+  const expectedDump = await dumpJournal(target.database);
   const opening = target.openBackup({ fileName: 'backup.sheaf', bytes: file }, 'not the password');
   await expect(opening).rejects.toMatchObject({ reason: 'wrongPassword' });
+  expect(await dumpJournal(target.database)).toEqual(expectedDump);
 });
 
 test.each<[string, (content: BackupContent) => unknown, string]>([
