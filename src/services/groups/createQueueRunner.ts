@@ -26,7 +26,7 @@ interface GroupRun {
 }
 
 export const scheduleTimeout: ScheduleTask = (task, delayMs) => {
-  const timeout = setTimeout(task, delayMs);
+  const timeout = setTimeout(() => void task(), delayMs);
   return () => clearTimeout(timeout);
 };
 
