@@ -1,6 +1,9 @@
 import { expect, test } from '@playwright/test';
 
-import { createPostgresTestDatabase, type PostgresTestDatabase } from '../groupApi/createPostgresTestDatabase';
+import {
+  createPostgresTestDatabase,
+  type PostgresTestDatabase,
+} from '../groupApi/createPostgresTestDatabase';
 import { startServerProcess, type ServerProcess } from '../groupApi/startServerProcess';
 import { joinGroup, openPlans, readGroupCode, sendPost, startGroup } from './groupActions';
 import { launchApp, openTab, pressButton } from './launchApp';
@@ -52,7 +55,9 @@ test('a mistyped code shows "No group with this code"', async ({ page }) => {
   await expect(page.getByRole('alert')).toHaveText('No group with this code');
 });
 
-test('a group and a post made offline survive process termination and reach the server once', async ({ page }) => {
+test('a group and a post made offline survive process termination and reach the server once', async ({
+  page,
+}) => {
   await page.route(`${server.url}/**`, (route) => route.abort());
   await launchApp(page, { api: server.url });
   await openPlans(page);
@@ -66,11 +71,15 @@ test('a group and a post made offline survive process termination and reach the 
   await openPlans(page);
   await pressButton(page, 'Camping group, 1 member');
   await expect(page.getByRole('button', { name: 'Day 1 · Today, Mark 1, 1 post' })).toBeVisible();
-  const storedPosts = await database.runQuery('SELECT FROM group_posts WHERE text = $1', ['Written without a signal.']);
+  const storedPosts = await database.runQuery('SELECT FROM group_posts WHERE text = $1', [
+    'Written without a signal.',
+  ]);
   expect(storedPosts).toHaveLength(1);
 });
 
-test("a group's reading appears on Today, and marking it in the reader reaches the server", async ({ page }) => {
+test("a group's reading appears on Today, and marking it in the reader reaches the server", async ({
+  page,
+}) => {
   await launchApp(page, { api: server.url });
   await openPlans(page);
   await startGroup(page, 'Morning group', 'Ruth');

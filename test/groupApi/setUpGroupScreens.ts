@@ -17,7 +17,9 @@ interface GroupScreenFixture {
   ownGroup: Group;
   other: TestDevice;
   otherGroup: Group;
-  renderGroupScreen(name: 'GroupDetail' | 'GroupOptions' | 'GroupMembers' | 'EditGroup' | 'GroupDay'): Promise<void>;
+  renderGroupScreen(
+    name: 'GroupDetail' | 'GroupOptions' | 'GroupMembers' | 'EditGroup' | 'GroupDay',
+  ): Promise<void>;
   /** The other member's group after a poll. */
   pollOtherGroup(): Promise<Group>;
 }
@@ -26,7 +28,10 @@ interface GroupScreenFixture {
 export function setUpGroupScreens(ownRole: 'creator' | 'member'): GroupScreenFixture {
   const fixture = {
     async renderGroupScreen(name) {
-      await renderScreen({ name, params: { groupId: fixture.ownGroup.id, dayIndex: 0 } }, { services: fixture.services });
+      await renderScreen(
+        { name, params: { groupId: fixture.ownGroup.id, dayIndex: 0 } },
+        { services: fixture.services },
+      );
     },
     async pollOtherGroup() {
       await fixture.other.groups.pollGroup(fixture.otherGroup.id);
@@ -43,7 +48,9 @@ export function setUpGroupScreens(ownRole: 'creator' | 'member'): GroupScreenFix
     const isCreator = ownRole === 'creator';
     const createdGroup = await (isCreator ? own : fixture.other).createGroup();
     const joinedGroup = await (isCreator ? fixture.other : own).joinGroup(createdGroup.code!);
-    [fixture.ownGroup, fixture.otherGroup] = isCreator ? [createdGroup, joinedGroup] : [joinedGroup, createdGroup];
+    [fixture.ownGroup, fixture.otherGroup] = isCreator
+      ? [createdGroup, joinedGroup]
+      : [joinedGroup, createdGroup];
     fixture.services = own.services;
   });
 

@@ -22,7 +22,10 @@ test.afterEach(() => server.close());
 /** Ruth's group on day 4 of Mark, with four more members. */
 async function seedGroup(title = 'Tuesday group'): Promise<{ code: string; creator: TestCaller }> {
   const schedule = buildSchedule({ kind: 'book', book: 41, chaptersPerDay: 1 }).schedule!;
-  const days = buildDates('2027-01-08', schedule.length, 'daily').map((date, index) => ({ date, refs: schedule[index]! }));
+  const days = buildDates('2027-01-08', schedule.length, 'daily').map((date, index) => ({
+    date,
+    refs: schedule[index]!,
+  }));
   const creator = new TestCaller(server.url);
   const code = await creator.createGroup({ title, days });
   const members = [creator];
@@ -31,12 +34,25 @@ async function seedGroup(title = 'Tuesday group'): Promise<{ code: string; creat
     await members.at(-1)!.joinGroup(code, displayName);
   }
   for (const [dayIndex, readerCount] of [5, 4, 2, 3].entries()) {
-    for (const member of members.slice(0, readerCount)) await member.send('PUT', `/groups/${code}/progress/${dayIndex}`);
+    for (const member of members.slice(0, readerCount))
+      await member.send('PUT', `/groups/${code}/progress/${dayIndex}`);
   }
   await members[4]!.addPost(code, { text: 'Mark 2:17 takes me back to Hosea 6:6 every time.' }, 1);
-  const post = await creator.addPost(code, { text: 'He was asleep in the same boat. I had never noticed that.' }, CURRENT_DAY_INDEX);
-  await members[1]!.addPost(code, { text: 'Same. Mark 4:38 is my prayer most weeks.', parentId: post.id }, CURRENT_DAY_INDEX);
-  await members[2]!.addPost(code, { text: 'Praying for you all today', kind: 'encouragement' }, CURRENT_DAY_INDEX);
+  const post = await creator.addPost(
+    code,
+    { text: 'He was asleep in the same boat. I had never noticed that.' },
+    CURRENT_DAY_INDEX,
+  );
+  await members[1]!.addPost(
+    code,
+    { text: 'Same. Mark 4:38 is my prayer most weeks.', parentId: post.id },
+    CURRENT_DAY_INDEX,
+  );
+  await members[2]!.addPost(
+    code,
+    { text: 'Praying for you all today', kind: 'encouragement' },
+    CURRENT_DAY_INDEX,
+  );
   return { code, creator };
 }
 
@@ -144,7 +160,9 @@ test('taking part in a group', async ({ page }) => {
 });
 
 test('groups that are pending or over', async ({ page }) => {
-  const { code, creator } = await seedGroup('St Andrew’s Wednesday morning women’s Bible study and prayer breakfast');
+  const { code, creator } = await seedGroup(
+    'St Andrew’s Wednesday morning women’s Bible study and prayer breakfast',
+  );
   await joinGroup(page, code, 'Maria');
   await expect(page.getByText('All days')).toBeVisible();
   await pressButton(page, 'Back');

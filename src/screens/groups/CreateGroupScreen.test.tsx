@@ -7,7 +7,10 @@ import { renderScreen } from '../../../test/renderScreen';
 const fixture = setUpGroupScreens('creator');
 
 async function renderFilledForm(): Promise<void> {
-  await renderScreen({ name: 'CreateGroup' }, { services: fixture.services, settings: { groupDisplayName: 'Ruth' } });
+  await renderScreen(
+    { name: 'CreateGroup' },
+    { services: fixture.services, settings: { groupDisplayName: 'Ruth' } },
+  );
   fireEvent.changeText(await screen.findByLabelText('Group name'), 'Advent');
 }
 

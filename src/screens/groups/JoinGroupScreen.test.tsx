@@ -34,7 +34,10 @@ test('shows a join made offline as waiting, and its refusal later', async () => 
   expect(await screen.findByText('No group with this code')).toBeOnTheScreen();
 });
 
-test.each(['JoinGroup', 'CreateGroup'] as const)('%s says that groups are unavailable without a server', async (name) => {
-  await renderScreen({ name });
-  expect(await screen.findByText('Groups aren’t available')).toBeOnTheScreen();
-});
+test.each(['JoinGroup', 'CreateGroup'] as const)(
+  '%s says that groups are unavailable without a server',
+  async (name) => {
+    await renderScreen({ name });
+    expect(await screen.findByText('Groups aren’t available')).toBeOnTheScreen();
+  },
+);
