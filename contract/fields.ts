@@ -19,16 +19,17 @@ export function countCodePoints(text: string): number {
   return Array.from(text).length;
 }
 
+export function isStorableText(text: string): boolean {
+  return !text.includes('\0') && !UNPAIRED_SURROGATE_PATTERN.test(text);
+}
+
 function createTextSchema(maxLength: number): z.ZodString {
   return z
     .string()
     .trim()
     .min(1, 'must not be blank')
     .refine((text) => countCodePoints(text) <= maxLength, `must have at most ${maxLength} code points`)
-    .refine(
-      (text) => !text.includes('\0') && !UNPAIRED_SURROGATE_PATTERN.test(text),
-      'must not contain NUL or an unpaired surrogate',
-    );
+    .refine(isStorableText, 'must not contain NUL or an unpaired surrogate');
 }
 
 export const titleSchema = createTextSchema(MAX_TITLE_LENGTH);

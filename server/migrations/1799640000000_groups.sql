@@ -54,6 +54,9 @@ CREATE TABLE group_posts (
   FOREIGN KEY (code, day_index, parent_id) REFERENCES group_posts (code, day_index, id) ON DELETE CASCADE
 );
 CREATE INDEX group_posts_by_update ON group_posts (code, updated_at);
+-- Without these two, the cascades that delete a group take time quadratic in its size.
+CREATE INDEX group_posts_by_member ON group_posts (code, member_id);
+CREATE INDEX group_posts_by_parent ON group_posts (parent_id) WHERE parent_id IS NOT NULL;
 
 -- The layout that rate-limiter-flexible's RateLimiterPostgres requires. Counters need not survive a crash.
 CREATE UNLOGGED TABLE rate_limits (

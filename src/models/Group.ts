@@ -43,6 +43,7 @@ export interface Group {
   creatorId: string | null;
   newPostCount: number;
   pendingCount: number;
+  isEditPending: boolean;
   failedPostCount: number;
   /** The refused create or join, when `status` is `failed`. */
   failedAction: FailedAction | null;

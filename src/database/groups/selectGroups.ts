@@ -37,6 +37,7 @@ function toGroup(row: GroupRow): Group {
       isPending: false,
     })),
     pendingCount: 0,
+    isEditPending: false,
     failedPostCount: 0,
     failedAction: null,
     failedEdit: null,

@@ -16,6 +16,7 @@ function createEmptyGroup(id: string): Group {
     creatorId: null,
     newPostCount: 0,
     pendingCount: 0,
+    isEditPending: false,
     failedPostCount: 0,
     failedAction: null,
     failedEdit: null,
@@ -49,7 +50,7 @@ function applyChange(group: Group, { change, queuedAt }: GroupAction): Group {
     case 'editPlan': {
       const { title = group.title, dates = [] } = change.request;
       return {
-        ...group,
+        ...group, isEditPending: true,
         title,
         days: group.days.map((day) => ({ ...day, date: dates[day.index] ?? day.date })),
       };

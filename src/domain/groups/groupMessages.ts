@@ -1,7 +1,7 @@
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 
-import { countCodePoints } from '../../../contract/fields';
+import { countCodePoints, isStorableText } from '../../../contract/fields';
 import { MAX_DISPLAY_NAME_LENGTH, MAX_TITLE_LENGTH } from '../../../contract/limits';
 import type { CalendarDate, Timestamp } from '../../models/dates';
 import type { Group, GroupStatus } from '../../models/Group';
@@ -64,14 +64,15 @@ export function formatPostTime(createdAt: Timestamp, currentDate: CalendarDate):
   return date === currentDate ? format(parseISO(createdAt), 'h:mm a') : formatRecentDate(date, currentDate);
 }
 
-/** Null when `text` is within the contract's `maxLength`. */
-export function getLengthError(text: string, maxLength: number): string | null {
+/** Null when `text` is blank or the contract accepts it. */
+export function getTextError(text: string, maxLength: number): string | null {
+  if (!isStorableText(text)) return 'That has a character that can’t be sent. Try typing it again.';
   const excessCount = countCodePoints(text.trim()) - maxLength;
   return excessCount > 0 ? `That’s ${formatCount(excessCount, 'character')} too long.` : null;
 }
 
 function getRequiredTextError(text: string, maxLength: number, blankMessage: string): string | null {
-  return text.trim() ? getLengthError(text, maxLength) : blankMessage;
+  return text.trim() ? getTextError(text, maxLength) : blankMessage;
 }
 
 export function getTitleError(title: string): string | null {

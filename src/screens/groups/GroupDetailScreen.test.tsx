@@ -39,6 +39,14 @@ describe('as the creator', () => {
     await waitFor(async () => expect(await fixture.pollOtherGroup()).toMatchObject({ title: 'Lent', days }));
   });
 
+  test('shows an edit as pending while the server fails', async () => {
+    fixture.server.setFault({ status: 503, method: 'PATCH' });
+    await fixture.renderGroupScreen('GroupOptions');
+    await pressControl(/^Edit name and dates/);
+    await pressControl('Save changes');
+    expect(await screen.findByText('Your changes to the plan are pending.')).toBeOnTheScreen();
+  });
+
   test('offers the text of a refused edit again', async () => {
     fixture.server.setFault({ status: 403, method: 'PATCH' });
     await fixture.renderGroupScreen('GroupOptions');

@@ -37,9 +37,11 @@ function InactiveNotice({ group }: { group: Group }): ReactElement {
   );
 }
 
-function FailedEditNotice({ group: { id: groupId, failedEdit } }: { group: Group }): ReactElement | null {
+function EditNotice({ group }: { group: Group }): ReactElement | null {
+  const { id: groupId, isEditPending, failedEdit } = group;
   const navigation = useAppNavigation();
   const discardAction = useDiscardGroupAction();
+  if (isEditPending) return <Notice icon="clock" message="Your changes to the plan are pending." />;
   if (!failedEdit) return null;
   return (
     <Notice
@@ -54,7 +56,7 @@ function FailedEditNotice({ group: { id: groupId, failedEdit } }: { group: Group
   );
 }
 
-/** Polls the group while its screen is in the foreground, and says so when the group isn't in step. */
+/** Polls the group while its screen is in the foreground, and shows any state other than synced. */
 export function GroupStatusNotice({ group }: { group: Group }): ReactElement {
   const areGroupsAvailable = useAreGroupsAvailable();
   const isReachable = useGroupPolling(group);
@@ -65,7 +67,7 @@ export function GroupStatusNotice({ group }: { group: Group }): ReactElement {
     return <Notice icon="clock" title={formatGroupStatus(group)} message={PENDING_MESSAGES[status]} />;
   }
   if (status !== 'member') return <InactiveNotice group={group} />;
-  if (isReachable) return <FailedEditNotice group={group} />;
+  if (isReachable) return <EditNotice group={group} />;
   const message =
     pendingCount > 0
       ? `${formatCount(pendingCount, 'change')} will be sent when you’re connected again.`

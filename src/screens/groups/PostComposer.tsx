@@ -10,7 +10,7 @@ import { IconButton } from '../../components/IconButton';
 import { Row, Stack } from '../../components/Stack';
 import { RADIUS, SIZES, SPACING } from '../../constants/dimensions';
 import { TEXT_VARIANTS } from '../../constants/typography';
-import { getLengthError } from '../../domain/groups/groupMessages';
+import { getTextError } from '../../domain/groups/groupMessages';
 import { createThemedStyles } from '../../hooks/createThemedStyles';
 import { useDraftAutosave } from '../../hooks/useDraftAutosave';
 import { useAddGroupPost } from '../../hooks/useGroupActions';
@@ -47,7 +47,7 @@ export function PostComposer({
   const addPost = useAddGroupPost(day);
   const [text, setText] = useState(initialText);
   const [isEncouraging, setIsEncouraging] = useState(false);
-  const lengthError = getLengthError(text, MAX_POST_LENGTH);
+  const textError = getTextError(text, MAX_POST_LENGTH);
 
   useEffect(() => {
     if (mode) inputRef.current?.focus();
@@ -86,9 +86,9 @@ export function PostComposer({
           <IconButton icon="x" label="Write a plain post instead" onPress={() => onModeChange(null)} />
         </Row>
       )}
-      {lengthError !== null && (
+      {textError !== null && (
         <AppText role="alert" variant="caption" color="error">
-          {lengthError}
+          {textError}
         </AppText>
       )}
       <Row style={styles.bar}>
@@ -113,7 +113,7 @@ export function PostComposer({
           label="Send"
           color="onPrimary"
           background="primary"
-          isDisabled={!text.trim() || lengthError !== null || addPost.isPending}
+          isDisabled={!text.trim() || textError !== null || addPost.isPending}
           onPress={sendText}
         />
       </Row>

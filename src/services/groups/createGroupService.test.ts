@@ -4,6 +4,7 @@ import { TestDevice } from '../../../test/groupApi/TestDevice';
 import { createGroupDayRepository } from '../../database/groups/createGroupDayRepository';
 import { createGroupRepository } from '../../database/groups/createGroupRepository';
 import { createPlanRepository, type PlanRepository } from '../../database/plans/createPlanRepository';
+import { getBundledSchedule } from '../../domain/plans/bundledPlans';
 import { createRepositoryContext } from '../createRepositoryContext';
 
 let server: TestServer;
@@ -107,6 +108,16 @@ describe("a group's plan", () => {
     await creator.groups.flushQueue();
     await device.groups.pollGroup(id);
     expect(await plans.listPlans()).toMatchObject([{ title: 'Lent', startDate: '2027-02-10' }]);
+  });
+
+  test('marks the yearly day that its opted-in readings cover', async () => {
+    const days = [{ date: '2027-01-11', refs: getBundledSchedule('yearly')[0]! }];
+    const groupId = await device.groups.createGroup(buildCreateGroupRequest({ days }));
+    await plans.setStartDate('yearly', '2027-01-11');
+    await plans.setCountsToYearly(groupId, true);
+    await device.groups.setDayRead(groupId, 0, true);
+    await device.groups.flushQueue();
+    expect((await plans.getPlan('yearly'))?.days[0]?.isCredited).toBe(true);
   });
 
   test('is deleted when the member leaves', async () => {

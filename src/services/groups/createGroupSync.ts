@@ -99,7 +99,10 @@ export function createGroupSync(api: GroupApi, state: LocalGroupState, listener:
 
     if (!syncState) throw new GroupApiError(`No stored group ${groupId}`, 'groupNotFound');
     await api.sendChange(syncState, change);
-    await pullChanges(groupId);
+    await pullChanges(groupId).catch((error: unknown) => {
+      // The change was accepted, so a refused fetch must not fail it.
+      throw getFailure(error) ? new GroupApiError(`Fetch after ${change.type} was refused`) : error;
+    });
     await settleAction(action, dequeueAction);
   }
 
