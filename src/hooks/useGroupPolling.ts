@@ -1,21 +1,12 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
-import { useState } from 'react';
-import { AppState } from 'react-native';
 
 import type { Group } from '../models/Group';
-import { useAppStateChange } from './useAppStateChange';
 import { useGroupService } from './useGroupService';
+import { useIsScreenInForeground } from './useIsScreenInForeground';
 
 const POLL_INTERVAL_MS = 3000;
 
 const pollOptions = { staleTime: 0, gcTime: 0, meta: { reads: [] } } as const;
-
-function useIsScreenInForeground(): boolean {
-  const [appState, setAppState] = useState(AppState.currentState);
-  useAppStateChange(setAppState);
-  return useIsFocused() && appState !== 'background' && appState !== 'inactive';
-}
 
 /** Polls while the calling screen is in the foreground. Returns false while the server is unreachable. */
 export function useGroupPolling({ id, status }: Group): boolean {

@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import { keepPreviousData, useMutation, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
@@ -6,6 +5,7 @@ import { createGroupDayRepository } from '../database/groups/createGroupDayRepos
 import type { Timestamp } from '../models/dates';
 import type { Group, GroupDayActivity, GroupDayKey, GroupThread } from '../models/Group';
 import { useGroupService } from './useGroupService';
+import { useIsScreenInForeground } from './useIsScreenInForeground';
 import { useRepository } from './useRepository';
 import { useServices } from './useServices';
 
@@ -61,10 +61,10 @@ export function useSaveGroupDraft(day: GroupDayKey): (text: string) => Promise<v
   return (text) => days.saveDraft(day, text);
 }
 
-/** Records the day's posts as seen while its screen has focus. */
+/** Records the day's posts as seen while its screen is in the foreground. */
 export function useMarkPostsSeen(day: GroupDayKey, { posts }: GroupThread): void {
   const days = useRepository(createGroupDayRepository);
-  const isFocused = useIsFocused();
+  const isInForeground = useIsScreenInForeground();
   const { mutate: markSeen } = useMutation({
     mutationFn: (lastSeenAt: Timestamp) => days.markSeen(day, lastSeenAt),
     meta: { writes: ['groups'] },
@@ -72,6 +72,6 @@ export function useMarkPostsSeen(day: GroupDayKey, { posts }: GroupThread): void
   const newestPostTime = posts.filter(({ delivery }) => delivery.status === 'confirmed').at(-1)?.createdAt;
 
   useEffect(() => {
-    if (isFocused && newestPostTime) markSeen(newestPostTime);
-  }, [isFocused, markSeen, newestPostTime]);
+    if (isInForeground && newestPostTime) markSeen(newestPostTime);
+  }, [isInForeground, markSeen, newestPostTime]);
 }
