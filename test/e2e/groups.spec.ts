@@ -89,7 +89,7 @@ test("a group's reading appears on Today, and marking it in the reader reaches t
   await openTab(page, 'Today');
   await pressButton(page, /Morning group/);
   await pressButton(page, 'Open Mark 1');
-  await pressButton(page, /^Mark (as|day \d+ as|day \d+) read/);
+  await pressButton(page, 'Mark as read');
   await expect
     .poll(() => database.runQuery('SELECT day_index FROM group_progress WHERE code = $1', [code]))
     .toEqual([{ day_index: 0 }]);

@@ -50,7 +50,8 @@ function applyChange(group: Group, { change, queuedAt }: GroupAction): Group {
     case 'editPlan': {
       const { title = group.title, dates = [] } = change.request;
       return {
-        ...group, isEditPending: true,
+        ...group,
+        isEditPending: true,
         title,
         days: group.days.map((day) => ({ ...day, date: dates[day.index] ?? day.date })),
       };

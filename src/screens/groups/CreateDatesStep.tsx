@@ -2,6 +2,8 @@ import { useState, type ReactElement } from 'react';
 
 import type { GroupDay } from '../../../contract/fields';
 import { Button } from '../../components/Button';
+import { ListGroup } from '../../components/ListGroup';
+import { StartDateRow } from '../../components/plans/StartDateRow';
 import { Screen, ScreenFooter } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { SegmentedControl } from '../../components/SegmentedControl';
@@ -56,6 +58,13 @@ export function CreateDatesStep({
       }
     >
       <PlanDateList schedule={schedule} dates={dates} currentDate={currentDate} onChange={setDates}>
+        <ListGroup>
+          <StartDateRow
+            startDate={startDate}
+            currentDate={currentDate}
+            onChange={(date) => rebuildDates(date, cadence)}
+          />
+        </ListGroup>
         <SegmentedControl<Cadence>
           label="How often"
           options={CADENCE_OPTIONS}
