@@ -77,6 +77,8 @@ export interface GroupThread {
   /** Oldest first. */
   posts: GroupPost[];
   hasEarlierPosts: boolean;
+  /** The `createdAt` of the newest post that has been on screen. Null before the first. */
+  lastSeenAt: Timestamp | null;
   /** The other current members who have read the day. */
   readerIds: string[];
 }

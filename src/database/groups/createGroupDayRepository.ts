@@ -65,7 +65,12 @@ export function createGroupDayRepository({ database }: RepositoryContext): Group
         `SELECT member_id FROM ${OTHER_READERS} WHERE group_id = ? AND day_index = ? ORDER BY read_at`,
         [groupId, dayIndex],
       );
+      const stateRow = await database.getFirst<{ last_seen_at: Timestamp }>(
+        'SELECT last_seen_at FROM group_day_states WHERE group_id = ? AND day_index = ?',
+        [groupId, dayIndex],
+      );
       return {
+        lastSeenAt: stateRow?.last_seen_at || null,
         posts: postRows.map(({ totalCount: _totalCount, isRemoved, ...post }) => ({
           ...post,
           isRemoved: isRemoved === 1,

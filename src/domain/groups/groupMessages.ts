@@ -19,6 +19,8 @@ export const FAILURE_MESSAGES: Record<GroupFailure, string> = {
   rejected: 'That couldn’t be shared with the group.',
 };
 
+export const CREATE_FAILURE_MESSAGE = 'Your group couldn’t be created';
+
 export const UNAVAILABLE_TEXT = {
   title: 'Groups aren’t available',
   message: 'This version of Sheaf can’t connect to groups. Everything else works as usual.',
@@ -45,7 +47,7 @@ export function formatGroupStatus(group: Group): string {
   if (group.status !== 'failed') return STATUS_CAPTIONS[group.status];
   return group.code && group.failedAction
     ? FAILURE_MESSAGES[group.failedAction.failure]
-    : 'This group couldn’t be created';
+    : CREATE_FAILURE_MESSAGE;
 }
 
 export function getMemberName({ members, ownMemberId }: Group, memberId: string): string {

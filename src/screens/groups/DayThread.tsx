@@ -11,6 +11,7 @@ import { SPACING } from '../../constants/dimensions';
 import { buildThreadRows, type ThreadRow } from '../../domain/groups/buildThreadRows';
 import { canParticipate } from '../../domain/groups/groupRules';
 import { useCurrentDate } from '../../hooks/useCurrentDate';
+import { useRetryGroupActions } from '../../hooks/useGroupActions';
 import { useMarkPostsSeen } from '../../hooks/useGroups';
 import type { Group, GroupPlanDay, GroupThread } from '../../models/Group';
 import { DayReadingCard } from './DayReadingCard';
@@ -56,8 +57,11 @@ export function DayThread({
   onShowEarlierPosts,
 }: DayThreadProps): ReactElement {
   const currentDate = useCurrentDate();
+  const retryActions = useRetryGroupActions(group.id);
   const listRef = useRef<FlashListRef<ThreadRow>>(null);
   const [openPostId, setOpenPostId] = useState<string | null>(null);
+  // Fixed for the visit, since showing the thread marks its posts as seen.
+  const [lastSeenAt] = useState(thread.lastSeenAt);
   const hiddenMemberIds = new Set(
     group.members.filter((member) => member.isHidden).map((member) => member.id),
   );
@@ -101,6 +105,12 @@ export function DayThread({
           <PostRow
             group={group}
             row={row}
+            isNew={
+              lastSeenAt !== null &&
+              row.post.createdAt > lastSeenAt &&
+              row.post.memberId !== group.ownMemberId
+            }
+            onRetry={(actionId) => retryActions.mutate(actionId)}
             currentDate={currentDate}
             onReply={() => onReply(row)}
             onOpenActions={() => setOpenPostId(row.post.id)}

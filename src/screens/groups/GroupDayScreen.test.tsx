@@ -3,6 +3,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { setUpGroupScreens } from '../../../test/groupApi/setUpGroupScreens';
 import { pressControl } from '../../../test/pressControl';
 import { setAppState } from '../../../test/renderScreen';
+import { getGroupService } from '../../services/groups/getGroupService';
 
 const fixture = setUpGroupScreens('creator');
 
@@ -74,9 +75,31 @@ test('keeps a refused post, and sends it again on request', async () => {
   await typePost('Worth keeping');
   await pressControl('Send');
   await screen.findByText('Not sent');
-  await pressControl('Options for post by You');
   await pressControl('Send again');
   await expectOtherPosts([{ text: 'Worth keeping' }]);
+});
+
+test('deletes a refused post after confirmation', async () => {
+  fixture.server.setFault({ status: 403, method: 'POST' });
+  await fixture.renderGroupScreen('GroupDay');
+  await typePost('Never mind');
+  await pressControl('Send');
+  await screen.findByText('Not sent');
+  await pressControl('Options for post by You');
+  await pressControl('Delete');
+  await pressControl('Delete post');
+  expect(await screen.findByText('No posts yet')).toBeOnTheScreen();
+});
+
+test('labels only the posts since the previous visit as new', async () => {
+  await renderWithOtherPost('Seen');
+  await screen.findByText('Seen');
+  await waitFor(async () => {
+    expect((await getGroupService(fixture.services).findGroup(fixture.ownGroup.id))?.newPostCount).toBe(0);
+  });
+  await renderWithOtherPost('Unseen');
+  await screen.findByText('Unseen');
+  expect(screen.getAllByText('New')).toHaveLength(1);
 });
 
 test('restores unsent text after a relaunch', async () => {

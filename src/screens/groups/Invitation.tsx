@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { ButtonRow } from '../../components/ButtonRow';
@@ -34,7 +34,7 @@ export function Invitation({ title, code }: InvitationProps): ReactElement {
           {code}
         </AppText>
         <AppText variant="caption" color="textSecondary" isCentered>
-          Anyone with this code can join and read the posts.
+          Anyone with this code can join.
         </AppText>
       </Stack>
       <ButtonRow
@@ -64,12 +64,14 @@ export function CodeChip({ group: { title, code, status } }: { group: Group }): 
   if (!code || status !== 'member') return null;
   return (
     <>
-      <HeaderChip
-        label={code}
-        trailingIcon="share"
-        accessibilityLabel={`Invite with code ${code}`}
-        onPress={() => setIsOpen(true)}
-      />
+      <View style={styles.chip}>
+        <HeaderChip
+          label={code}
+          trailingIcon="share"
+          accessibilityLabel={`Invite with code ${code}`}
+          onPress={() => setIsOpen(true)}
+        />
+      </View>
       {isOpen && (
         <Sheet title="Invite your group" subtitle={title} onClose={() => setIsOpen(false)}>
           <Invitation title={title} code={code} />
@@ -79,4 +81,7 @@ export function CodeChip({ group: { title, code, status } }: { group: Group }): 
   );
 }
 
-const styles = StyleSheet.create({ code: { letterSpacing: SPACING.sm, paddingLeft: SPACING.sm } });
+const styles = StyleSheet.create({
+  chip: { marginRight: SPACING.sm },
+  code: { letterSpacing: SPACING.sm, paddingLeft: SPACING.sm },
+});

@@ -46,7 +46,7 @@ export function PlanDateList({
             <Stack gap="xs">
               <SectionLabel>{joinCaption(formatCount(days.length, 'day'), endLabel)}</SectionLabel>
               <AppText variant="caption" color="textSecondary">
-                Tap a day to change its date. The days after it move too.
+                Tap a day to move it and the days after it.
               </AppText>
             </Stack>
           </Stack>

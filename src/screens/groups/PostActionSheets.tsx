@@ -5,7 +5,7 @@ import { ConfirmSheet } from '../../components/modals/ConfirmSheet';
 import type { ThreadRow } from '../../domain/groups/buildThreadRows';
 import { FAILURE_MESSAGES, getMemberName } from '../../domain/groups/groupMessages';
 import { canModerate, canParticipate } from '../../domain/groups/groupRules';
-import { useDiscardGroupAction, useRemoveGroupPost, useRetryGroupActions } from '../../hooks/useGroupActions';
+import { useDiscardGroupAction, useRemoveGroupPost } from '../../hooks/useGroupActions';
 import { useShareText } from '../../hooks/useShareText';
 import type { Group, GroupPost } from '../../models/Group';
 import { useToggleMemberHidden } from './useToggleMemberHidden';
@@ -25,7 +25,6 @@ export function PostActionSheets({
   onClose,
 }: PostActionSheetsProps): ReactElement | null {
   const { copyText } = useShareText();
-  const retryActions = useRetryGroupActions(group.id);
   const discardAction = useDiscardGroupAction();
   const removePost = useRemoveGroupPost(group.id);
   const toggleMemberHidden = useToggleMemberHidden(group.id);
@@ -38,9 +37,7 @@ export function PostActionSheets({
     const isFailed = delivery.status === 'failed';
     return [
       canParticipate(group) &&
-        (isFailed
-          ? { icon: 'refresh-cw', title: 'Send again', onPress: () => retryActions.mutate(delivery.actionId) }
-          : { icon: 'corner-up-left', title: 'Reply', onPress: () => onReply(openRow) }),
+        !isFailed && { icon: 'corner-up-left', title: 'Reply', onPress: () => onReply(openRow) },
       { icon: 'copy', title: 'Copy text', onPress: () => copyText(post.text, 'Text copied') },
       otherAuthor !== undefined && {
         icon: 'eye-off',

@@ -9,7 +9,7 @@ interface FieldProps {
 }
 
 export function GroupTitleField(props: FieldProps): ReactElement {
-  return <TextField {...props} label="Group name" placeholder="Tuesday group" returnKeyType="done" />;
+  return <TextField {...props} label="Group name" placeholder="Such as Tuesday group" returnKeyType="done" />;
 }
 
 export function DisplayNameField(props: FieldProps): ReactElement {

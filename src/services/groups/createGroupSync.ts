@@ -1,6 +1,6 @@
 import { Mutex } from 'async-mutex';
 
-import { FAILURE_MESSAGES } from '../../domain/groups/groupMessages';
+import { CREATE_FAILURE_MESSAGE, FAILURE_MESSAGES } from '../../domain/groups/groupMessages';
 import { affectsPlan, failAction } from '../../domain/groups/queueRules';
 import type { GroupAction, GroupFailure } from '../../models/GroupAction';
 import type { GroupApi } from './createGroupApi';
@@ -118,7 +118,11 @@ export function createGroupSync(api: GroupApi, state: LocalGroupState, listener:
           queue.updateActions((actions) => failAction(actions, action, failure)),
         );
         // The join form and the group's card show a failed join themselves.
-        if (action.change.type !== 'join') listener.onError(error, FAILURE_MESSAGES[failure]);
+        if (action.change.type === 'join') return;
+        listener.onError(
+          error,
+          action.change.type === 'create' ? CREATE_FAILURE_MESSAGE : FAILURE_MESSAGES[failure],
+        );
       }
     },
   };
