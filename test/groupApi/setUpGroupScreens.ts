@@ -28,10 +28,10 @@ interface GroupScreenFixture {
 export function setUpGroupScreens(ownRole: 'creator' | 'member'): GroupScreenFixture {
   const fixture = {
     async renderGroupScreen(name) {
-      await renderScreen(
-        { name, params: { groupId: fixture.ownGroup.id, dayIndex: 0 } },
-        { services: fixture.services },
-      );
+      const groupId = fixture.ownGroup.id;
+      const route =
+        name === 'GroupDay' ? { name, params: { groupId, dayIndex: 0 } } : { name, params: { groupId } };
+      await renderScreen(route, { services: fixture.services });
     },
     async pollOtherGroup() {
       await fixture.other.groups.pollGroup(fixture.otherGroup.id);
