@@ -4,10 +4,8 @@ import {
   createDictionaryRepository,
   type DictionaryRepository,
 } from '../database/lexicon/createDictionaryRepository';
-import { selectGloss, selectHeadword } from '../domain/dictionary/selectGloss';
+import { selectGloss, selectHeadword, type WordInContext } from '../domain/dictionary/selectGloss';
 import type { DictionaryEntry, DictionaryMatch, DictionarySummary } from '../models/Dictionary';
-import type { WordClass } from '../models/Lexicon';
-import type { VerseRef } from '../models/VerseRef';
 import { useServices } from './useServices';
 
 function useDictionaryRepository(): DictionaryRepository {
@@ -39,19 +37,17 @@ export function useDictionaryEntry(headword: string): UseQueryResult<DictionaryE
   });
 }
 
-/** The sense of the English `word` that suits an original word of `wordClass` in the verse `ref`. */
+/** The data is null when the word has no entry. */
 export function useEnglishGloss(
-  word: string,
-  wordClass: WordClass,
-  ref?: VerseRef,
+  context: WordInContext,
 ): UseQueryResult<{ headword: string; text: string } | null> {
   const dictionary = useDictionaryRepository();
   return useQuery({
-    queryKey: ['dictionary', 'gloss', word, wordClass, ref],
+    queryKey: ['dictionary', 'gloss', context],
     queryFn: async () => {
-      const headword = selectHeadword(await dictionary.lookUpWord(word), wordClass);
+      const headword = selectHeadword(await dictionary.lookUpWord(context.word), context.wordClass);
       const entry = headword === undefined ? null : await dictionary.getEntry(headword);
-      return entry && { headword: entry.headword, text: selectGloss(entry, wordClass, ref) };
+      return entry && { headword: entry.headword, text: selectGloss(entry, context) };
     },
   });
 }

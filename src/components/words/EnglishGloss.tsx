@@ -2,10 +2,9 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { SIZES, SPACING } from '../../constants/dimensions';
+import type { WordInContext } from '../../domain/dictionary/selectGloss';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useEnglishGloss } from '../../hooks/useDictionary';
-import type { WordClass } from '../../models/Lexicon';
-import type { VerseRef } from '../../models/VerseRef';
 import { AppPressable } from '../AppPressable';
 import { AppText } from '../AppText';
 import { CardLabel } from '../CardLabel';
@@ -13,16 +12,10 @@ import { Icon } from '../Icon';
 import { QueryView } from '../QueryView';
 import { Stack } from '../Stack';
 
-interface EnglishGlossProps {
-  word: string;
-  wordClass: WordClass;
-  verseRef?: VerseRef;
-}
-
 /** The dictionary's sense of an English word, which opens its entry. Nothing when there is no entry. */
-export function EnglishGloss({ word, wordClass, verseRef }: EnglishGlossProps): ReactElement {
+export function EnglishGloss(context: WordInContext): ReactElement {
   const navigation = useAppNavigation();
-  const glossQuery = useEnglishGloss(word, wordClass, verseRef);
+  const glossQuery = useEnglishGloss(context);
   return (
     <QueryView query={glossQuery} layout="inline">
       {(gloss) =>

@@ -18,11 +18,23 @@ const ENTRY: DictionaryEntry = {
 
 describe('selectGloss', () => {
   it('prefers the sense that cites the verse', () => {
-    expect(selectGloss(ENTRY, 'verb', CITED_REF)).toBe('To hinder.');
+    expect(selectGloss(ENTRY, { word: 'let', wordClass: 'verb', verseRef: CITED_REF })).toBe('To hinder.');
   });
 
   it('otherwise takes the first sense with the part of speech of the original word', () => {
-    expect(selectGloss(ENTRY, 'verb', { ...CITED_REF, verseStart: 8 })).toBe('To allow.');
+    expect(
+      selectGloss(ENTRY, { word: 'let', wordClass: 'verb', verseRef: { ...CITED_REF, verseStart: 8 } }),
+    ).toBe('To allow.');
+  });
+
+  it('takes a verb sense for an English verb form, whatever the original word', () => {
+    expect(selectGloss(ENTRY, { word: 'letteth', wordClass: 'other' })).toBe('To allow.');
+  });
+
+  it('keeps the sense of an adjective that translates a verb', () => {
+    const senses = [{ partOfSpeech: 'adjective', text: 'Lasting.', refs: [] }, ...ENTRY.senses];
+
+    expect(selectGloss({ ...ENTRY, senses }, { word: 'let', wordClass: 'verb' })).toBe('Lasting.');
   });
 });
 

@@ -12,16 +12,32 @@ export function selectHeadword(
     ?.headword;
 }
 
-/** The sense that cites `ref`, or else the first whose part of speech agrees with `wordClass`. */
-export function selectGloss(entry: DictionaryEntry, wordClass: WordClass, ref?: VerseRef): string {
+/** An English word where it translates an original word of `wordClass`. */
+export interface WordInContext {
+  word: string;
+  wordClass: WordClass;
+  verseRef?: VerseRef;
+}
+
+/** The original's class decides only between noun and verb: an English adjective often translates a verb. */
+function inferPartOfSpeech(entry: DictionaryEntry, { word, wordClass }: WordInContext): string | undefined {
+  const usualPartOfSpeech = entry.senses[0]?.partOfSpeech;
+  if (usualPartOfSpeech !== 'noun' && usualPartOfSpeech !== 'verb') return usualPartOfSpeech;
+  const isVerbForm = /(eth|est|ed|ing)$/.test(word) && word.toLowerCase() !== entry.headword;
+  return isVerbForm || wordClass === 'verb' ? 'verb' : 'noun';
+}
+
+/** The sense that cites the verse, or else the first with the word's part of speech. */
+export function selectGloss(entry: DictionaryEntry, context: WordInContext): string {
   if (entry.kind !== 'word') return entry.summary;
+  const { verseRef } = context;
   const citingSense = entry.senses.find((sense) =>
     sense.refs.some(
-      (citedRef) => ref && isSameChapter(citedRef, ref) && citedRef.verseStart === ref.verseStart,
+      (ref) => verseRef && isSameChapter(ref, verseRef) && ref.verseStart === verseRef.verseStart,
     ),
   );
-  const agreeingSense = entry.senses.find(
-    (sense) => (sense.partOfSpeech === 'verb') === (wordClass === 'verb'),
+  const partOfSpeech = inferPartOfSpeech(entry, context);
+  return (
+    (citingSense ?? entry.senses.find((sense) => sense.partOfSpeech === partOfSpeech))?.text ?? entry.summary
   );
-  return (citingSense ?? agreeingSense)?.text ?? entry.summary;
 }
