@@ -38,7 +38,9 @@ test.each([
 });
 
 test.each(['KJV', 'WEB'] as const)('Psalm 119 has 176 verses and 22 headings in the %s', async (version) => {
-  const verses = await repository.getChapter(version, { book: 19, chapter: 119 });
+  const verses = await repository.getVerses(version, [
+    { book: 19, chapter: 119, verseStart: 1, verseEnd: 999 },
+  ]);
   expect(verses).toHaveLength(176);
   expect(verses.flatMap((verse) => verse.headings)).toHaveLength(22);
   expect(verses[0]?.headings).toEqual([

@@ -1,10 +1,9 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { buildPrayerContent } from '../../../test/factories/buildPrayerContent';
 import { saveTestNote } from '../../../test/factories/saveTestNote';
 import { pressLabel, renderReader } from '../../../test/readerTestActions';
 import { setAppState } from '../../../test/renderScreen';
-import { createPrayerRepository } from '../../database/prayers/createPrayerRepository';
+import { seedPrayer } from '../../../test/seedPrayer';
 import type { RepositoryContext } from '../../database/RepositoryContext';
 import { dispatchLockEvent } from '../../stores/lockStore';
 
@@ -13,11 +12,11 @@ const ROMANS_5 = { book: 45, chapter: 5, verseStart: 1 };
 async function seedJournal(context: RepositoryContext): Promise<void> {
   await saveTestNote(context, { title: 'Peace with God', body: 'We stand in grace. Romans 5:2' });
   await saveTestNote(context, { title: 'The whole chapter', body: 'Romans 5' });
-  const prayers = createPrayerRepository(context);
-  await prayers.savePrayer('public', buildPrayerContent({ title: 'For patience', ref: { ...ROMANS_5, verseStart: 4 } }));
-  await prayers.savePrayer(
+  await seedPrayer(context, { title: 'For patience', ref: { ...ROMANS_5, verseStart: 4 } }, 'public');
+  await seedPrayer(
+    context,
+    { title: 'A private matter', ref: { ...ROMANS_5, verseStart: 8 }, isPrivate: true },
     'private',
-    buildPrayerContent({ title: 'A private matter', ref: { ...ROMANS_5, verseStart: 8 }, isPrivate: true }),
   );
 }
 

@@ -5,14 +5,14 @@ import { setAppState } from '../../../test/renderScreen';
 import type { SqlDatabase } from '../../device/SqlDatabase';
 import { READING_INTERVAL_SECONDS } from '../../hooks/useReadingTimer';
 
-const mockKeepAwakeTags = new Set<string>();
+let mockKeepAwakeCount = 0;
 
-jest.mock('expo-keep-awake/src/ExpoKeepAwake', () => ({
-  __esModule: true,
-  default: {
-    activate: async (tag: string) => void mockKeepAwakeTags.add(tag),
-    deactivate: async (tag: string) => void mockKeepAwakeTags.delete(tag),
-  },
+jest.mock('expo-keep-awake', () => ({
+  useKeepAwake: () =>
+    jest.requireActual('react').useEffect(() => {
+      mockKeepAwakeCount += 1;
+      return () => void (mockKeepAwakeCount -= 1);
+    }, []),
 }));
 
 let database: SqlDatabase;
@@ -47,8 +47,8 @@ test('records nothing in the background', async () => {
 });
 
 test('keeps the screen awake only while the reader has focus', async () => {
-  expect(mockKeepAwakeTags.size).toBe(1);
+  expect(mockKeepAwakeCount).toBe(1);
   await pressLabel('Search the Bible');
   await advanceIntervals(0.1);
-  expect(mockKeepAwakeTags.size).toBe(0);
+  expect(mockKeepAwakeCount).toBe(0);
 });

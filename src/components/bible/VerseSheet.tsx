@@ -1,4 +1,4 @@
-import { type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
 import { createPassage, formatQuotation } from '../../domain/bible/createPassage';
 import { createVerseRef, mergeVerses } from '../../domain/references/verseRefs';
@@ -11,6 +11,7 @@ import { HIGHLIGHT_COLORS, type VerseColors } from '../../models/Highlight';
 import type { ChapterRef } from '../../models/VerseRef';
 import { Sheet } from '../modals/Sheet';
 import { Row } from '../Stack';
+import { WordsSheet } from '../words/WordsSheet';
 import { HighlightPalette } from './HighlightPalette';
 import { VerseAction } from './VerseAction';
 
@@ -38,6 +39,7 @@ export function VerseSheet({
 }: VerseSheetProps): ReactElement {
   const navigation = useAppNavigation();
   const { copyText, shareText } = useShareText();
+  const [isShowingWords, setIsShowingWords] = useState(false);
   const verseNumbers = verses.map(({ verse }) => verse);
   const passage = createPassage(useBibleVersion(), mergeVerses(chapterRef, verseNumbers), verses);
   const selectedColors = Object.fromEntries(verseNumbers.map((verse) => [verse, colors[verse] ?? null]));
@@ -54,6 +56,8 @@ export function VerseSheet({
     if (onInsertPassage) onInsertPassage(passage);
     else navigation.push('NoteEditor', { refs: passage.refs });
   }
+
+  if (isShowingWords) return <WordsSheet refs={passage.refs} onClose={() => setIsShowingWords(false)} />;
 
   return (
     <Sheet title={passage.reference} isModal={false} onHeightChange={onHeightChange} onClose={onClose}>
@@ -72,6 +76,7 @@ export function VerseSheet({
           onPress={() => runAndClose(() => navigation.push('PrayerEditor', { ref: spanningRef }))}
         />
         <VerseAction icon="edit-3" label="Note" onPress={() => runAndClose(openNote)} />
+        <VerseAction icon="type" label="Words" onPress={() => setIsShowingWords(true)} />
         <VerseAction
           icon="copy"
           label="Copy"

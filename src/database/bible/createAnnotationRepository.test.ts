@@ -4,7 +4,11 @@ import { saveTestNote } from '../../../test/factories/saveTestNote';
 import { createChapterRef, createVerseRef } from '../../domain/references/verseRefs';
 import { createNoteTrashRepository } from '../notes/createNoteTrashRepository';
 import { createPrayerRepository } from '../prayers/createPrayerRepository';
-import { ANNOTATION_PAGE_SIZE, createAnnotationRepository, type AnnotationRepository } from './createAnnotationRepository';
+import {
+  ANNOTATION_PAGE_SIZE,
+  createAnnotationRepository,
+  type AnnotationRepository,
+} from './createAnnotationRepository';
 
 const ROMANS_5 = { book: 45, chapter: 5 };
 const NO_ANNOTATIONS = { count: 0, markedVerses: [] };
@@ -22,7 +26,10 @@ async function listTitles(verse: number | null, offset = 0): Promise<string[]> {
 }
 
 test('counts a note once and marks the first verse of each of its references', async () => {
-  await saveTestNote(context, { refs: [createVerseRef(ROMANS_5, 1, 3)], body: 'See Romans 5:8 and Romans 6:2' });
+  await saveTestNote(context, {
+    refs: [createVerseRef(ROMANS_5, 1, 3)],
+    body: 'See Romans 5:8 and Romans 6:2',
+  });
   const { note } = await repository.getSummary(ROMANS_5);
   expect([note.count, note.markedVerses.sort()]).toEqual([1, [1, 8]]);
 });
@@ -46,7 +53,8 @@ test("a verse's list has the ranges that cover it, and no whole-chapter referenc
 
 test('pages from the newest date to the oldest', async () => {
   await saveTestNote(context, { title: 'Oldest', date: '2020-01-05', body: 'Romans 5:1' });
-  for (let index = 0; index < ANNOTATION_PAGE_SIZE; index++) await saveTestNote(context, { body: 'Romans 5:1' });
+  for (let index = 0; index < ANNOTATION_PAGE_SIZE; index++)
+    await saveTestNote(context, { body: 'Romans 5:1' });
   expect(await listTitles(null, ANNOTATION_PAGE_SIZE)).toEqual(['Oldest']);
 });
 

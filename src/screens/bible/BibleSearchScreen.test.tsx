@@ -12,7 +12,9 @@ async function searchFor(query: string, options?: Parameters<typeof renderScreen
 test('shows the count and marks the match', async () => {
   await searchFor('besom');
   expect(await screen.findByText('1 verse · KJV')).toBeOnTheScreen();
-  expect(await screen.findByText('besom')).toHaveStyle({ backgroundColor: THEME_COLORS.light.highlightYellow });
+  expect(await screen.findByText('besom')).toHaveStyle({
+    backgroundColor: THEME_COLORS.light.highlightYellow,
+  });
 });
 
 test('searches and labels the chosen version', async () => {

@@ -20,7 +20,7 @@ export function BibleSearchScreen({ navigation, route }: ScreenProps<'BibleSearc
   const version = useBibleVersion();
   const { addQuery } = useRecentQueries('bible');
   const [input, setInput] = useState(route.params?.query ?? '');
-  const [scope, setScope] = useState<SearchScope>('bible');
+  const [scope, setScope] = useState<SearchScope>(route.params?.book ?? 'bible');
   const query = useDebouncedValue(input.trim());
 
   function openRefs(refs: VerseRef[]): void {

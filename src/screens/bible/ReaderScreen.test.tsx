@@ -43,7 +43,10 @@ describe('verse sheet', () => {
     await selectVerses(1, 3);
     await pressLabel('Highlight pink');
     await screen.findByLabelText(/^Verse 3, highlighted pink\./);
-    expect(await createHighlightRepository(context).getChapterColors(PSALM_23)).toEqual({ 1: 'pink', 3: 'pink' });
+    expect(await createHighlightRepository(context).getChapterColors(PSALM_23)).toEqual({
+      1: 'pink',
+      3: 'pink',
+    });
   });
 
   test('Undo restores a cleared highlight', async () => {
@@ -95,7 +98,9 @@ describe('versions', () => {
     await renderReader(PSALM_23, { seed: seedGreenVerse });
     await pressLabel(/choose a version/);
     await pressLabel(/^World English Bible/);
-    expect(await screen.findByLabelText(/^Verse 1, highlighted green\. Yahweh is my shepherd/)).toBeOnTheScreen();
+    expect(
+      await screen.findByLabelText(/^Verse 1, highlighted green\. Yahweh is my shepherd/),
+    ).toBeOnTheScreen();
   });
 
   test('Share carries the text and label of a version picked after the selection', async () => {
