@@ -58,13 +58,13 @@ test('a swipe turns the chapter across books', async ({ page }) => {
   await expect(getVerse(page, 1)).toContainText('the day cometh, that shall burn as an oven');
 });
 
-test('a selected verse at the bottom scrolls above the sheet', async ({ page }) => {
-  await getVerse(page, 6).click();
-  const sheetTitle = page.getByRole('heading', { name: 'Genesis 1:6' });
-  await expect(sheetTitle).toBeInViewport();
+test('a selected verse scrolls above the sheet on a small phone', async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await openPassage(page, 'Romans 5');
+  await getVerse(page, 2).click();
   await page.getByRole('button', { name: 'Copy' }).click({ trial: true });
-  const titleBox = await sheetTitle.boundingBox();
-  await expect.poll(() => getBottomEdge(page, 6)).toBeLessThan(titleBox!.y);
+  const titleBox = await page.getByRole('heading', { name: 'Romans 5:2' }).boundingBox();
+  await expect.poll(() => getBottomEdge(page, 2)).toBeLessThan(titleBox!.y);
 });
 
 test('the position is restored on launch', async ({ page }) => {
@@ -92,4 +92,25 @@ test('changing the text size keeps the visible verse', async ({ page }) => {
   }
   await pressButton(page, 'Close');
   await expect(getVerse(page, 105)).toBeInViewport({ ratio: 0.99 });
+});
+
+test('the position follows scrolling', async ({ page }) => {
+  await page.mouse.move(200, 400);
+  await page.mouse.wheel(0, 2000);
+  await expect
+    .poll(() => page.evaluate(() => localStorage.getItem('sheaf.reader')))
+    .toMatch(/"verseStart":\d\d/);
+  await launchApp(page);
+  await openTab(page, 'Bible');
+  await expect(getVerse(page, 16)).toBeInViewport();
+});
+
+test('search results page to the last match', async ({ page }) => {
+  await pressButton(page, 'Search the Bible');
+  await page.getByRole('textbox', { name: 'Search the Bible' }).fill('"fear not"');
+  await page.getByText('Genesis 15:1 · KJV').hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 3000);
+    await expect(page.getByText('Revelation 1:17 · KJV')).toBeInViewport({ timeout: 500 });
+  }).toPass();
 });

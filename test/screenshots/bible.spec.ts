@@ -15,11 +15,12 @@ async function readPassage(page: Page, reference: string): Promise<void> {
 }
 
 test('reader', async ({ page }) => {
-  await launchReader(page);
+  await launchReader(page, { demo: '1' });
   await readPassage(page, 'Romans 5');
-  await highlightVerse(page, 1, 'yellow');
-  await highlightVerse(page, 4, 'green');
   await captureScreen(page, 'bible-reader');
+  await pressButton(page, /^\d+ notes?/);
+  await captureScreen(page, 'bible-margin');
+  await pressButton(page, 'Close');
   await getVerse(page, 3).click();
   await captureScreen(page, 'bible-verse-sheet');
   await pressButton(page, 'Close');
@@ -93,4 +94,11 @@ test('highlights', async ({ page }) => {
   await highlightVerse(page, 4, 'pink');
   await pressButton(page, 'Highlights');
   await captureScreen(page, 'bible-highlights');
+  await page.getByRole('radio', { name: 'Green' }).click();
+  await captureScreen(page, 'bible-highlights-unused-color');
+  await pressButton(page, 'Show all colours');
+  await pressButton(page, /^Psalm 23:3/);
+  await expect(page.getByTestId('target-mark')).toBeVisible();
+  await expect(page.getByTestId('target-mark')).toHaveCount(0);
+  await captureScreen(page, 'bible-pushed-reader');
 });

@@ -6,7 +6,7 @@ import { RADIUS, SIZES } from '../../constants/dimensions';
 import { useAppTheme } from '../../hooks/useAppTheme';
 import { HIGHLIGHT_COLORS, type HighlightColor } from '../../models/Highlight';
 import { AppPressable } from '../AppPressable';
-import { IconButton } from '../IconButton';
+import { Icon } from '../Icon';
 import { Row } from '../Stack';
 
 interface HighlightPaletteProps {
@@ -38,18 +38,26 @@ export function HighlightPalette({
           ]}
         />
       ))}
-      <IconButton
-        icon="slash"
-        label="Clear highlight"
-        background="surfaceVariant"
-        isDisabled={!canClear}
+      <AppPressable
+        aria-label="Clear highlight"
+        disabled={!canClear}
         onPress={onClear}
-      />
+        style={[styles.swatch, { backgroundColor: colors.surfaceVariant }]}
+      >
+        <Icon name="slash" />
+      </AppPressable>
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
   row: { justifyContent: 'space-between' },
-  swatch: { width: SIZES.touchTarget, height: SIZES.touchTarget, borderRadius: RADIUS.button },
+  swatch: {
+    width: '14%',
+    minWidth: SIZES.touchTarget,
+    alignItems: 'center',
+    justifyContent: 'center',
+    height: SIZES.touchTarget,
+    borderRadius: RADIUS.button,
+  },
 });

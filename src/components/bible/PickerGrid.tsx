@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { RADIUS, SIZES, SPACING } from '../../constants/dimensions';
-import { BAR_MAX_FONT_SCALE } from '../../constants/typography';
 import { createThemedStyles } from '../../hooks/createThemedStyles';
 import { AppPressable } from '../AppPressable';
 import { AppText } from '../AppText';
@@ -13,7 +12,7 @@ interface PickerGridProps {
   onSelect(value: number): void;
 }
 
-/** Five columns of books or chapters. */
+/** Five columns of books or chapters. A cell widens when large text needs it. */
 export function PickerGrid({ cells, currentValue, onSelect }: PickerGridProps): ReactElement {
   const styles = useStyles();
   return (
@@ -29,8 +28,6 @@ export function PickerGrid({ cells, currentValue, onSelect }: PickerGridProps): 
               variant="captionStrong"
               color={value === currentValue ? 'onPrimary' : 'primary'}
               numberOfLines={1}
-              adjustsFontSizeToFit
-              maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
             >
               {label}
             </AppText>
@@ -44,9 +41,9 @@ export function PickerGrid({ cells, currentValue, onSelect }: PickerGridProps): 
 const useStyles = createThemedStyles((colors) => ({
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -SPACING.xs },
   // Exactly 20% can wrap the fifth cell after rounding to pixels.
-  slot: { width: '19.99%', padding: SPACING.xs },
+  slot: { minWidth: '19.99%', padding: SPACING.xs },
   cell: {
-    height: SIZES.button,
+    minHeight: SIZES.button,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: RADIUS.button,

@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { SIZES } from '../../constants/dimensions';
 import { FONT_FAMILIES } from '../../constants/typography';
@@ -27,6 +27,8 @@ export interface ReaderHeaderProps {
 
 /** Longer references use the book's abbreviation, so that the chip fits a small phone. */
 const MAX_CHIP_LABEL_LENGTH = 11;
+/** Below this window width, a back button leaves the chip no room for its chevron. */
+const MIN_CHEVRON_WINDOW_WIDTH = 360;
 
 export function ReaderHeader({ chapterRef, onOpenRefs, ...headerProps }: ReaderHeaderProps): ReactElement {
   const navigation = useAppNavigation();
@@ -34,6 +36,8 @@ export function ReaderHeader({ chapterRef, onOpenRefs, ...headerProps }: ReaderH
   const [openSheet, setOpenSheet] = useState<'passage' | 'version' | 'text' | null>(null);
   const closeSheet = (): void => setOpenSheet(null);
   const reference = formatChapter(chapterRef);
+  const windowWidth = useWindowDimensions().width;
+  const isCompact = headerProps.leading !== 'none' && windowWidth < MIN_CHEVRON_WINDOW_WIDTH;
 
   return (
     <>
@@ -65,9 +69,13 @@ export function ReaderHeader({ chapterRef, onOpenRefs, ...headerProps }: ReaderH
       >
         <Row>
           <HeaderChip
-            label={reference.length > MAX_CHIP_LABEL_LENGTH ? formatChapter(chapterRef, 'short') : reference}
+            label={
+              isCompact || reference.length > MAX_CHIP_LABEL_LENGTH
+                ? formatChapter(chapterRef, 'short')
+                : reference
+            }
             accessibilityLabel={`${reference}, choose a passage`}
-            trailingIcon="chevron-down"
+            trailingIcon={isCompact ? undefined : 'chevron-down'}
             onPress={() => setOpenSheet('passage')}
           />
           <View>

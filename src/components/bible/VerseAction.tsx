@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { RADIUS, SIZES, SPACING } from '../../constants/dimensions';
-import { BAR_MAX_FONT_SCALE } from '../../constants/typography';
 import { createThemedStyles } from '../../hooks/createThemedStyles';
 import { AppPressable } from '../AppPressable';
 import { AppText } from '../AppText';
@@ -22,7 +21,7 @@ export function VerseAction({ icon, label, isDisabled, onPress }: VerseActionPro
       <View style={styles.tile}>
         <Icon name={icon} color="primary" />
       </View>
-      <AppText variant="tag" isCentered numberOfLines={1} maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}>
+      <AppText variant="tag" isCentered>
         {label}
       </AppText>
     </AppPressable>
@@ -30,7 +29,7 @@ export function VerseAction({ icon, label, isDisabled, onPress }: VerseActionPro
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  action: { flex: 1, gap: SPACING.xs },
+  action: { flexGrow: 1, minWidth: SIZES.touchTarget, gap: SPACING.xs },
   tile: {
     height: SIZES.button,
     alignItems: 'center',

@@ -69,7 +69,7 @@ export function VerseSheet({
         onSelect={(color) => runAndClose(() => highlightActions.applyColor(chapterRef, verseNumbers, color))}
         onClear={() => runAndClose(() => highlightActions.clearColors(chapterRef, selectedColors))}
       />
-      <Row gap="md">
+      <Row isWrapping gap="md">
         <VerseAction
           icon="heart"
           label="Pray"

@@ -51,6 +51,12 @@ test("a verse's list has the ranges that cover it, and no whole-chapter referenc
   expect(await listTitles(3)).toEqual(['Range']);
 });
 
+test("merges a note's overlapping references", async () => {
+  await saveTestNote(context, { body: 'Romans 5:1-2, then Romans 5:1-11 and Romans 5:20' });
+  const [annotation] = await repository.listAnnotations(ROMANS_5, null, 0);
+  expect(annotation?.refs).toEqual([createVerseRef(ROMANS_5, 1, 11), createVerseRef(ROMANS_5, 20)]);
+});
+
 test('pages from the newest date to the oldest', async () => {
   await saveTestNote(context, { title: 'Oldest', date: '2020-01-05', body: 'Romans 5:1' });
   for (let index = 0; index < ANNOTATION_PAGE_SIZE; index++)

@@ -1,5 +1,5 @@
 import { getVerseCount } from '../../data/books';
-import { createVerseRef } from '../../domain/references/verseRefs';
+import { mergeVerses } from '../../domain/references/verseRefs';
 import type {
   AnnotationCount,
   ChapterAnnotation,
@@ -30,6 +30,10 @@ function selectChapterRefs(sources: PrayerSources): string {
     SELECT 'prayer', id, title, substr(body, 1, ${EXCERPT_LENGTH}), date, created_at, verse_start, verse_end
     FROM ${sources.refs} JOIN ${sources.prayers} ON id = prayer_id
     WHERE book = :book AND chapter = :chapter`;
+}
+
+function expandRange([verseStart, verseEnd]: [number, number]): number[] {
+  return Array.from({ length: verseEnd - verseStart + 1 }, (_, offset) => verseStart + offset);
 }
 
 function toChapterParams({ book, chapter }: ChapterRef): Record<string, number> {
@@ -71,9 +75,7 @@ export function createAnnotationRepository(context: RepositoryContext): Annotati
       );
       return rows.map(({ ranges, ...annotation }) => ({
         ...annotation,
-        refs: (JSON.parse(ranges) as [number, number][])
-          .sort(([leftStart], [rightStart]) => leftStart - rightStart)
-          .map(([verseStart, verseEnd]) => createVerseRef(chapterRef, verseStart, verseEnd)),
+        refs: mergeVerses(chapterRef, (JSON.parse(ranges) as [number, number][]).flatMap(expandRange)),
       }));
     },
   };

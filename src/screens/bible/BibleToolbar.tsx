@@ -56,5 +56,6 @@ const useStyles = createThemedStyles((colors) => ({
     justifyContent: 'center',
     gap: SPACING.sm,
     minHeight: SIZES.touchTarget,
+    paddingHorizontal: SPACING.xs,
   },
 }));

@@ -1,8 +1,10 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
 
+import { createTestServices } from '../../../test/createTestServices';
 import { injectWriteFailure } from '../../../test/injectWriteFailure';
 import { findVerse, pressLabel, renderReader, selectVerses } from '../../../test/readerTestActions';
+import { renderScreen } from '../../../test/renderScreen';
 import { createHighlightRepository } from '../../database/bible/createHighlightRepository';
 import type { RepositoryContext } from '../../database/RepositoryContext';
 
@@ -28,6 +30,26 @@ describe('opening at a reference', () => {
   test('marks no verse of a whole chapter', async () => {
     await renderReader({ ...PSALM_23, verseEnd: 6 });
     expect(screen.queryByTestId('target-mark')).toBeNull();
+  });
+});
+
+describe('a failed read', () => {
+  beforeEach(() => jest.spyOn(console, 'warn').mockImplementation(() => undefined));
+  afterEach(() => jest.mocked(console.warn).mockRestore());
+
+  test('of the text offers a retry', async () => {
+    const services = createTestServices();
+    jest.spyOn(services.scriptureDatabase, 'getAll').mockRejectedValueOnce(new Error('disk I/O error'));
+    await renderScreen({ name: 'Reader', params: { refs: [PSALM_23] } }, { services });
+    await pressLabel('Try again');
+    expect(await findVerse(1)).toHaveTextContent(/my shepherd/);
+  });
+
+  test('of the highlights is reported beside the readable text', async () => {
+    await renderReader(PSALM_23, { seed: ({ database }) => database.execute('DROP TABLE highlights') });
+    expect(
+      await screen.findByText(/highlights and notes on this chapter couldn’t be loaded/),
+    ).toBeOnTheScreen();
   });
 });
 
@@ -74,6 +96,13 @@ describe('verse sheet', () => {
     await pressLabel('Copy');
     await screen.findByText('Copied Psalm 23:1 · KJV');
     expect(getClipboardText()).toBe('The LORD is my shepherd; I shall not want.\n— Psalm 23:1 (KJV)');
+  });
+
+  test('Words shows the original words of the selection', async () => {
+    await renderReader(PSALM_23);
+    await selectVerses(1);
+    await pressLabel('Words');
+    expect(await screen.findByText(/Psalm 23:1 · Hebrew/)).toBeOnTheScreen();
   });
 
   test('Pray starts a prayer on the selection', async () => {
