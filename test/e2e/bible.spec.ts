@@ -50,6 +50,13 @@ for (const verse of [2, 105, 176]) {
   });
 }
 
+test('opening a short verse at the largest text size scrolls to it', async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await page.evaluate(() => window.sheafPreview.updateSettings({ readerTextScale: 1.8 }));
+  await openPassage(page, 'John 11:35');
+  await expect(getVerse(page, 35)).toBeInViewport({ ratio: 0.99 });
+});
+
 test('a swipe turns the chapter across books', async ({ page }) => {
   await openPassage(page, 'Malachi 4');
   await swipeHorizontally(page, 330, 60);

@@ -8,6 +8,7 @@ import {
   getPreviousChapter,
 } from '../../domain/references/verseRefs';
 import { useReaderHistory } from '../../hooks/useReaderHistory';
+import { useVerses } from '../../hooks/useScripture';
 import type { ChapterRef, VerseRef } from '../../models/VerseRef';
 import { useReaderStore } from '../../stores/readerStore';
 import { Screen } from '../Screen';
@@ -47,6 +48,13 @@ export function BibleReader({
     moveCount: 0,
   }));
 
+  const previousChapter = getPreviousChapter(position);
+  const nextChapter = getNextChapter(position);
+
+  // Prefetches the adjacent chapters, so that turning the page shows no skeleton.
+  useVerses(createChapterRef(previousChapter ?? position));
+  useVerses(createChapterRef(nextChapter ?? position));
+
   function moveTo(ref: VerseRef, refs: readonly VerseRef[] = []): void {
     setLocation({ position: ref, targetRefs: refs, moveCount: moveCount + 1 });
     onPositionChange?.(createVerseRef(ref, ref.verseStart));
@@ -65,8 +73,8 @@ export function BibleReader({
   }
 
   const links = {
-    previous: createLink(getPreviousChapter(position)),
-    next: createLink(getNextChapter(position)),
+    previous: createLink(previousChapter),
+    next: createLink(nextChapter),
   };
   return (
     <Screen

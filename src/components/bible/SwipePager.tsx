@@ -24,8 +24,12 @@ export function SwipePager({ previous, next, children }: PageLinks & { children:
     .failOffsetY([-SPACING.lg, SPACING.lg])
     // The left edge belongs to the system's back gesture.
     .hitSlop({ left: -SPACING.xl })
-    .onUpdate(({ translationX }) => offset.set(translationX * DRAG_RESISTANCE))
+    .onUpdate(({ translationX }) => {
+      'worklet';
+      offset.set(translationX * DRAG_RESISTANCE);
+    })
     .onEnd(({ translationX, velocityX }, isCompleted) => {
+      'worklet';
       const distance = translationX + velocityX * VELOCITY_PROJECTION_SECONDS;
       if (isCompleted && Math.abs(distance) >= COMMIT_DISTANCE) scheduleOnRN(turnPage, distance < 0);
       offset.set(withTiming(0, { duration: DURATIONS_MS.fast }));

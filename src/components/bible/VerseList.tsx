@@ -42,6 +42,7 @@ export function VerseList({
   const listRef = useRef<FlashListRef<BibleVerse>>(null);
   const windowHeight = useWindowDimensions().height;
   const [initialIndex] = useState(() => verses.findIndex(({ verse }) => verse === initialVerse));
+  const [isPositioned, setIsPositioned] = useState(initialIndex <= 0);
   const activeIndex = verses.findIndex(({ verse }) => verse === activeVerse);
 
   useEffect(() => {
@@ -52,18 +53,24 @@ export function VerseList({
     });
   }, [activeIndex, sheetHeight, windowHeight]);
 
+  // FlashList's initialScrollIndex misses the row when rows are much taller than its estimate.
+  async function scrollToInitialVerse(): Promise<void> {
+    if (initialIndex > 0) await listRef.current?.scrollToIndex({ index: initialIndex, animated: false });
+    setIsPositioned(true);
+  }
+
   return (
-    <View ref={containerRef} collapsable={false} style={styles.column}>
+    <View ref={containerRef} collapsable={false} style={[styles.column, !isPositioned && styles.transparent]}>
       <FlashList
         {...listProps}
         ref={listRef}
         data={verses}
         keyExtractor={({ verse }) => String(verse)}
         keyboardShouldPersistTaps="handled"
-        initialScrollIndex={initialIndex > 0 ? initialIndex : undefined}
+        onLoad={() => void scrollToInitialVerse()}
         viewabilityConfig={VIEWABILITY_CONFIG}
         onViewableItemsChanged={({ viewableItems: [firstToken] }) => {
-          if (firstToken) onFirstVisibleVerseChange(firstToken.item.verse);
+          if (firstToken && isPositioned) onFirstVisibleVerseChange(firstToken.item.verse);
         }}
         contentContainerStyle={{ paddingBottom: SPACING.xl + sheetHeight }}
       />
@@ -73,4 +80,5 @@ export function VerseList({
 
 const styles = StyleSheet.create({
   column: { flex: 1, alignSelf: 'center', width: '100%', maxWidth: SIZES.maxContentWidth },
+  transparent: { opacity: 0 },
 });
