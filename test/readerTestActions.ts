@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import type { VerseRef } from '../src/models/VerseRef';
 import { renderScreen } from './renderScreen';
@@ -10,7 +10,8 @@ export function findVerse(verse: number): Promise<Element> {
 }
 
 export async function pressLabel(label: string | RegExp): Promise<void> {
-  fireEvent.press(await screen.findByLabelText(label));
+  const element = await screen.findByLabelText(label);
+  await act(async () => fireEvent.press(element));
 }
 
 export async function selectVerses(...verses: number[]): Promise<void> {

@@ -147,7 +147,7 @@ test('filters highlights by the local date on which they were made', async () =>
 test('counts highlights past the Bible search page size', async () => {
   const colors = Object.fromEntries(Array.from({ length: 176 }, (_, index) => [index + 1, 'blue' as const]));
   await createHighlightRepository(context).setColors({ book: 19, chapter: 119 }, colors);
-  const verses = await scripture.getChapter('KJV', { book: 19, chapter: 119 });
+  const verses = await scripture.getVerses('KJV', [{ book: 19, chapter: 119, verseStart: 1, verseEnd: 176 }]);
   const totalCount = verses.filter(({ text }) => /\bthy\b/i.test(text)).length;
   expect((await searchGroups('thy '))[0]).toMatchObject({ kind: 'highlight', totalCount });
 });

@@ -11,7 +11,7 @@ async function openTypedReference(reference: string): Promise<void> {
   await pressLabel(/choose a passage/);
   const field = await screen.findByLabelText('Book or reference');
   fireEvent.changeText(field, reference);
-  fireEvent(field, 'submitEditing');
+  await act(async () => fireEvent(field, 'submitEditing'));
 }
 
 async function swipeBy(translationX: number): Promise<void> {
