@@ -1,3 +1,5 @@
+import fc from 'fast-check';
+
 import { createTestContext, type TestContext } from '../../../test/createTestContext';
 import { saveTestNote } from '../../../test/factories/saveTestNote';
 import { saveTestReflection } from '../../../test/factories/saveTestReflection';
@@ -93,6 +95,28 @@ test('rolls a note back when the index cannot be written', async () => {
   await injectWriteFailure(context.database, 'search_texts');
   await expect(saveTestNote(context)).rejects.toThrow('full');
   expect(await context.database.getAll('SELECT id FROM notes')).toEqual([]);
+});
+
+test('holds exactly the live notes after any sequence of edits and removals', async () => {
+  const stepArbitrary = fc.record({
+    id: fc.constantFrom('a', 'b', 'c', 'd'),
+    body: fc.oneof(fc.lorem({ maxCount: 400 }), fc.string({ unit: 'binary' })),
+    isTrashed: fc.boolean(),
+  });
+  const trash = createNoteTrashRepository(context);
+  await fc.assert(
+    fc.asyncProperty(stepArbitrary, async ({ id, body, isTrashed }) => {
+      await saveTestNote(context, { id, title: 'Zebra', body });
+      if (isTrashed) {
+        await trash.trashNote(id);
+        await trash.deleteNote(id);
+      }
+      expect(await countMatches('title: zebra')).toBe(
+        (await context.database.getAll('SELECT 1 FROM notes')).length,
+      );
+    }),
+    { numRuns: 1000 },
+  );
 });
 
 test('is rebuilt from every kind of row', async () => {

@@ -42,6 +42,7 @@ export function ResultCard({ result, onOpen }: { result: SearchResult; onOpen():
     return <VerseResultCard label={label} content={result} onPress={onOpen} />;
   }
   const { kind, title, snippet, matchedThemes } = result;
+  const hasMark = title.ranges.length + snippet.ranges.length > 0;
   const caption = formatCaption(result);
   return (
     <Card
@@ -62,7 +63,7 @@ export function ResultCard({ result, onOpen }: { result: SearchResult; onOpen():
           <MarkedText {...snippet} />
         </View>
       )}
-      {matchedThemes.length > 0 && (
+      {!hasMark && matchedThemes.length > 0 && (
         <Row isWrapping>
           {matchedThemes.map((theme) => (
             <Tag key={theme} label={theme} />

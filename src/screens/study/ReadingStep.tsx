@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { PassageReader } from '../../components/bible/PassageReader';
@@ -34,16 +35,18 @@ export function ReadingStep({ session, blockingStatus }: ReadingStepProps): Reac
 
   const footer = (
     <ScreenFooter>
-      <Row gap="md">
-        <Icon name={isBlocking ? 'shield' : 'clock'} color="primary" />
-        <Stack gap="none" isFlexible>
-          <ReadingTimer session={session} />
-          {isBlocking && (
-            <AppText variant="caption" color="textSecondary">
-              Apps blocked
-            </AppText>
-          )}
-        </Stack>
+      <Row isWrapping style={styles.timerBar}>
+        <Row gap="md">
+          <Icon name={isBlocking ? 'shield' : 'clock'} color="primary" />
+          <Stack gap="none">
+            <ReadingTimer session={session} />
+            {isBlocking && (
+              <AppText variant="caption" color="textSecondary">
+                Apps blocked
+              </AppText>
+            )}
+          </Stack>
+        </Row>
         <Button
           label="Reflect now"
           variant="tonal"
@@ -65,3 +68,5 @@ export function ReadingStep({ session, blockingStatus }: ReadingStepProps): Reac
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ timerBar: { justifyContent: 'space-between' } });
