@@ -31,7 +31,7 @@ test('active study session', async ({ page }) => {
   await startPlan(page, 'First 30 days', '2027-01-11');
   await page.getByRole('checkbox', { name: 'Day 1 read' }).click();
   await pressButton(page, 'Study');
-  await pressButton(page, /^(Begin|Start)/);
+  await pressButton(page, 'Begin');
   await expect(page.getByText('Chapter 15')).toBeVisible();
   await launchApp(page);
   await captureScreen(page, 'today-resume-study');
