@@ -89,6 +89,24 @@ describe('reading a day', () => {
     expect(await screen.findByRole('button', { name: 'Mark as read' })).toBeOnTheScreen();
   });
 
+  it('offers no unmarking for a day that another plan credited', async () => {
+    const starterLukeIndexes = [21, 22];
+    await renderScreen(
+      { name: 'PlanReading', params: { planId: 'yearly', dayIndex: 311 } },
+      {
+        async seed(context) {
+          const plans = createPlanRepository(context);
+          await startPlans(context);
+          await plans.setCountsToYearly('starter', true);
+          for (const dayIndex of starterLukeIndexes) await plans.setDayRead('starter', dayIndex, true);
+        },
+      },
+    );
+    await pressControl('Continue to Luke 24');
+    expect(await screen.findByText('You read this in another plan.')).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Mark as unread' })).toBeNull();
+  });
+
   it('explains that a deleted plan has ended', async () => {
     await renderScreen({ name: 'PlanReading', params: { planId: 'starter', dayIndex: 0 } });
     expect(await screen.findByText('This plan has ended')).toBeOnTheScreen();
