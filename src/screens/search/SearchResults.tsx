@@ -58,7 +58,8 @@ export function SearchResults({ text, filters, onAsk }: SearchResultsProps): Rea
   }
 
   function showAll(kind: ResultKind): void {
-    if (kind === 'verse') navigation.push('BibleSearch', { query: toBibleQueryText(text) });
+    if (kind === 'verse')
+      navigation.push('BibleSearch', { query: toBibleQueryText(text), book: filters.book });
     else setExpansion({ kind, searchKey });
   }
 
