@@ -9,6 +9,11 @@ export const planScreens = (
     <RootStack.Screen name="Plans" component={PlanListScreen} />
     <RootStack.Screen name="PlanDetail" component={PlanDetailScreen} />
     <RootStack.Screen name="PlanOptions" component={PlanOptionsScreen} />
-    <RootStack.Screen name="PlanReading" component={PlanReadingScreen} />
+    {/* The full-screen back gesture of iOS 26 would capture the swipe to the previous passage. */}
+    <RootStack.Screen
+      name="PlanReading"
+      component={PlanReadingScreen}
+      options={{ fullScreenGestureEnabled: false }}
+    />
   </RootStack.Group>
 );
