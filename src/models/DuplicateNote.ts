@@ -1,6 +1,6 @@
 import type { Note } from './Note';
 
-export interface DuplicateNote extends Pick<Note, 'id' | 'title' | 'speaker' | 'date'> {
+export interface DuplicateNote extends Note {
   /** The Jaccard index of the two texts' shingles. */
   similarity: number;
 }

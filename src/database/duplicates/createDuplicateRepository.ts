@@ -6,7 +6,7 @@ import {
 } from '../../domain/duplicates/fingerprint';
 import { computeSimilarity, createShingles, isDuplicateSimilarity } from '../../domain/duplicates/shingles';
 import type { DuplicateNote } from '../../models/DuplicateNote';
-import type { Note } from '../../models/Note';
+import { NOTE_COLUMNS, toNote, type NoteRow } from '../notes/noteRows';
 import type { RepositoryContext } from '../RepositoryContext';
 
 export interface DuplicateRepository {
@@ -30,18 +30,14 @@ export function createDuplicateRepository({ database }: RepositoryContext): Dupl
       const shingles = createShingles(text);
       if (shingles.size === 0) return [];
       const candidateIds = await findCandidateIds(createFingerprint(shingles));
-      const candidates = await database.getAll<Pick<Note, 'id' | 'title' | 'speaker' | 'date' | 'body'>>(
-        `SELECT note.id, note.title, note.speaker, note.date, note.body
-         FROM json_each(:candidateIds) AS candidate
-         CROSS JOIN notes AS note ON note.id = candidate.value
-         WHERE note.deleted_at IS NULL AND note.id <> :excludedNoteId`,
+      const candidates = await database.getAll<NoteRow>(
+        `SELECT ${NOTE_COLUMNS}
+         FROM notes
+         WHERE id IN (SELECT value FROM json_each(:candidateIds)) AND id <> :excludedNoteId AND deleted_at IS NULL`,
         { candidateIds: JSON.stringify(candidateIds), excludedNoteId },
       );
       return candidates
-        .map(({ body, ...note }) => ({
-          ...note,
-          similarity: computeSimilarity(shingles, createShingles(body)),
-        }))
+        .map((row) => ({ ...toNote(row), similarity: computeSimilarity(shingles, createShingles(row.body)) }))
         .filter((note) => isDuplicateSimilarity(note.similarity))
         .sort((left, right) => right.similarity - left.similarity || right.date.localeCompare(left.date));
     },
