@@ -1,4 +1,5 @@
 import type { CalendarDate, Timestamp } from './dates';
+import type { Stroke, Thumbnail } from './Handwriting';
 import type { VerseRef } from './VerseRef';
 
 export type NoteKind = 'typed' | 'handwritten';
@@ -32,12 +33,17 @@ export interface NoteSummary extends Pick<Note, 'id' | 'kind' | 'title' | 'speak
   excerpt: string;
   passages: VerseRef[];
   hasDraft: boolean;
+  /** Only in the note list, for a handwritten note. */
+  thumbnail?: Thumbnail;
 }
 
-/** What the editor opens. Both are null for a new note. */
+/** What the editor opens. Both contents are null for a new note. */
 export interface EditableNote {
   savedContent: NoteContent | null;
   draftContent: NoteContent | null;
+  savedStrokes: Stroke[];
+  /** `savedStrokes` when there is no draft. */
+  draftStrokes: Stroke[];
 }
 
 /** Values from the latest notes, most recent first, offered in the editor. */

@@ -1,6 +1,6 @@
 import { buildStroke } from '../../test/factories/buildStroke';
 import type { PointerSample } from '../domain/handwriting/pointerTrace';
-import type { DrawingTool, Stroke, StrokeEdit } from '../models/Handwriting';
+import type { DrawingTool, Stroke } from '../models/Handwriting';
 import { countPages, createDrawingStore } from './createDrawingStore';
 
 const PEN: DrawingTool = { kind: 'pen', color: 'blue', width: 'fine' };
@@ -15,37 +15,21 @@ function buildStylusSample(x: number, y: number): PointerSample {
 }
 
 function createFixture(strokes: Stroke[] = []) {
-  const edits: StrokeEdit[] = [];
+  const changes: (readonly Stroke[])[] = [];
   const store = createDrawingStore({
     strokes,
-    createId: () => `new-${edits.length}`,
-    onEdit: (edit) => edits.push(edit),
+    createId: () => `new-${changes.length}`,
+    onChange: (changedStrokes) => changes.push(changedStrokes),
   });
-  return { store, edits, listPoints: () => store.getState().visibleStrokes.map((stroke) => stroke.points) };
+  return { store, changes, listPoints: () => store.getState().visibleStrokes.map((stroke) => stroke.points) };
 }
 
 test('reports a stroke when its pointer lifts', () => {
-  const { store, edits } = createFixture([buildStroke(7)]);
+  const { store, changes } = createFixture([buildStroke(7)]);
   store.beginTrace(buildFingerSample(10, 10), PEN);
   store.endTrace(buildFingerSample(20, 30));
-  expect(edits).toEqual([
-    {
-      operation: 'add',
-      strokes: [
-        {
-          id: 'new-0',
-          sequence: 8,
-          pageIndex: 0,
-          color: 'blue',
-          width: 'fine',
-          points: [
-            [10, 10],
-            [20, 30],
-          ],
-        },
-      ],
-    },
-  ]);
+  const expectedStroke = buildStroke(8, { id: 'new-0', color: 'blue', width: 'fine', points: [[10, 10], [20, 30]] });
+  expect(changes).toEqual([[buildStroke(7), expectedStroke]]);
 });
 
 test('changes only the active trace while a pen moves', () => {
@@ -96,21 +80,18 @@ test('erases only on the page under the eraser', () => {
 
 test('undoes one sweep of the eraser in one step', () => {
   const strokes = [buildStroke(1), buildStroke(2, { points: [[200, 300]] })];
-  const { store, edits } = createFixture(strokes);
+  const { store, changes } = createFixture(strokes);
   store.beginTrace(buildFingerSample(200, 100), ERASER);
   store.endTrace(buildFingerSample(200, 300));
   store.undo();
-  expect(edits).toEqual([
-    { operation: 'remove', strokes },
-    { operation: 'add', strokes },
-  ]);
+  expect(changes).toEqual([[], strokes]);
 });
 
-test('reports no edit when the eraser touches nothing', () => {
-  const { store, edits } = createFixture([buildStroke(1)]);
+test('reports no change when the eraser touches nothing', () => {
+  const { store, changes } = createFixture([buildStroke(1)]);
   store.beginTrace(buildFingerSample(900, 900), ERASER);
   store.endTrace(buildFingerSample(900, 950));
-  expect(edits).toEqual([]);
+  expect(changes).toEqual([]);
 });
 
 test('offers a blank page after the last one with ink', () => {

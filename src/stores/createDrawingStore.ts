@@ -1,5 +1,6 @@
 import { createStore, type StoreApi } from 'zustand';
 
+import { diffStrokes } from '../domain/handwriting/diffStrokes';
 import { findErasedStrokes } from '../domain/handwriting/findErasedStrokes';
 import {
   extendTrace,
@@ -13,10 +14,9 @@ import {
   recordEdit,
   redoEdit,
   undoEdit,
-  type HistoryTransition,
   type StrokeHistory,
 } from '../domain/handwriting/strokeHistory';
-import type { DrawingTool, Stroke, StrokeEdit } from '../models/Handwriting';
+import type { DrawingTool, Stroke } from '../models/Handwriting';
 
 interface DrawingState {
   history: StrokeHistory;
@@ -38,7 +38,7 @@ export interface DrawingStore extends StoreApi<DrawingState> {
 interface DrawingOptions {
   strokes: readonly Stroke[];
   createId(): string;
-  onEdit(edit: StrokeEdit): void;
+  onChange(strokes: readonly Stroke[]): void;
 }
 
 /** Counts a blank page after the last one with ink, so that there is always room to write. */
@@ -47,7 +47,7 @@ export function countPages(strokes: readonly Stroke[]): number {
 }
 
 /** The state of one open canvas. A moving pen changes only `activeTrace`. */
-export function createDrawingStore({ strokes, createId, onEdit }: DrawingOptions): DrawingStore {
+export function createDrawingStore({ strokes, createId, onChange }: DrawingOptions): DrawingStore {
   const store = createStore<DrawingState>(() => ({
     history: { strokes, undoStack: [], redoStack: [] },
     visibleStrokes: strokes,
@@ -55,10 +55,11 @@ export function createDrawingStore({ strokes, createId, onEdit }: DrawingOptions
   }));
   let lastSequence = strokes[strokes.length - 1]?.sequence ?? 0;
 
-  function applyTransition(transition: HistoryTransition | null): void {
-    const history = transition?.history ?? store.getState().history;
+  /** Ends the active trace, which leaves no mark unless `history` records it. */
+  function setHistory(history: StrokeHistory): void {
+    const hasChanged = history !== store.getState().history;
     store.setState({ history, visibleStrokes: history.strokes, activeTrace: null });
-    if (transition) onEdit(transition.edit);
+    if (hasChanged) onChange(history.strokes);
   }
 
   function setTrace(trace: PointerTrace, tool: DrawingTool): void {
@@ -87,13 +88,10 @@ export function createDrawingStore({ strokes, createId, onEdit }: DrawingOptions
         width: tool.width,
         points,
       };
-      return applyTransition(recordEdit(history, { operation: 'add', strokes: [stroke] }));
+      return setHistory(recordEdit(history, { operation: 'add', strokes: [stroke] }));
     }
-    const keptStrokes = new Set(visibleStrokes);
-    const erasedStrokes = history.strokes.filter((stroke) => !keptStrokes.has(stroke));
-    applyTransition(
-      erasedStrokes.length > 0 ? recordEdit(history, { operation: 'remove', strokes: erasedStrokes }) : null,
-    );
+    const [erasure] = diffStrokes(history.strokes, visibleStrokes);
+    setHistory(erasure ? recordEdit(history, erasure) : history);
   }
 
   function moveTrace(sample: PointerSample): void {
@@ -103,9 +101,9 @@ export function createDrawingStore({ strokes, createId, onEdit }: DrawingOptions
   }
 
   function interruptTrace(): void {
-    const { activeTrace } = store.getState();
+    const { activeTrace, history } = store.getState();
     if (activeTrace && isDeliberateTrace(activeTrace)) commitTrace();
-    else applyTransition(null);
+    else setHistory(history);
   }
 
   return {
@@ -117,7 +115,7 @@ export function createDrawingStore({ strokes, createId, onEdit }: DrawingOptions
       // A palm beside the stylus is ignored, a second finger scrolls, and a stylus replaces the palm before it.
       if (activeTrace?.isStylus) return;
       if (activeTrace && !sample.isStylus) return interruptTrace();
-      if (activeTrace) applyTransition(null);
+      if (activeTrace) setHistory(history);
       const trace = startTrace(sample, countPages(history.strokes));
       if (trace) setTrace(trace, tool);
     },
@@ -126,7 +124,7 @@ export function createDrawingStore({ strokes, createId, onEdit }: DrawingOptions
       moveTrace(sample);
       commitTrace();
     },
-    undo: () => applyTransition(undoEdit(store.getState().history)),
-    redo: () => applyTransition(redoEdit(store.getState().history)),
+    undo: () => setHistory(undoEdit(store.getState().history)),
+    redo: () => setHistory(redoEdit(store.getState().history)),
   };
 }

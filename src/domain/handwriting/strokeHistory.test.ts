@@ -9,26 +9,21 @@ const UNDONE_HISTORY: StrokeHistory = {
 };
 
 test('undoes a stroke by removing it', () => {
-  const { history } = recordEdit(INITIAL_HISTORY, { operation: 'add', strokes: [third] });
-  expect(undoEdit(history)).toEqual({
-    history: UNDONE_HISTORY,
-    edit: { operation: 'remove', strokes: [third] },
-  });
+  expect(undoEdit(recordEdit(INITIAL_HISTORY, { operation: 'add', strokes: [third] }))).toEqual(UNDONE_HISTORY);
 });
 
 test('restores an erased stroke beneath the later ones', () => {
-  const { history } = recordEdit(INITIAL_HISTORY, { operation: 'remove', strokes: [first] });
-  expect(undoEdit(history)?.history.strokes).toEqual([first, second]);
+  expect(undoEdit(recordEdit(INITIAL_HISTORY, { operation: 'remove', strokes: [first] })).strokes).toEqual([first, second]);
 });
 
 test('redoes an undone stroke', () => {
-  expect(redoEdit(UNDONE_HISTORY)?.history).toMatchObject({ strokes: [first, second, third], redoStack: [] });
+  expect(redoEdit(UNDONE_HISTORY)).toMatchObject({ strokes: [first, second, third], redoStack: [] });
 });
 
 test('clears the redo stack on a new edit', () => {
-  expect(redoEdit(recordEdit(UNDONE_HISTORY, { operation: 'remove', strokes: [first] }).history)).toBeNull();
+  expect(recordEdit(UNDONE_HISTORY, { operation: 'remove', strokes: [first] }).redoStack).toEqual([]);
 });
 
 test('has nothing to undo in strokes that were loaded', () => {
-  expect(undoEdit(INITIAL_HISTORY)).toBeNull();
+  expect(undoEdit(INITIAL_HISTORY)).toBe(INITIAL_HISTORY);
 });

@@ -7,12 +7,6 @@ export interface StrokeHistory {
   redoStack: readonly StrokeEdit[];
 }
 
-/** A new history, and the edit that storage must apply to match it. */
-export interface HistoryTransition {
-  history: StrokeHistory;
-  edit: StrokeEdit;
-}
-
 export function applyStrokeEdit(strokes: readonly Stroke[], edit: StrokeEdit): Stroke[] {
   const editedIds = new Set(edit.strokes.map((stroke) => stroke.id));
   const otherStrokes = strokes.filter((stroke) => !editedIds.has(stroke.id));
@@ -20,32 +14,21 @@ export function applyStrokeEdit(strokes: readonly Stroke[], edit: StrokeEdit): S
   return [...otherStrokes, ...edit.strokes].sort((left, right) => left.sequence - right.sequence);
 }
 
-export function recordEdit({ strokes, undoStack }: StrokeHistory, edit: StrokeEdit): HistoryTransition {
+export function recordEdit({ strokes, undoStack }: StrokeHistory, edit: StrokeEdit): StrokeHistory {
+  return { strokes: applyStrokeEdit(strokes, edit), undoStack: [...undoStack, edit], redoStack: [] };
+}
+
+export function undoEdit(history: StrokeHistory): StrokeHistory {
+  const edit = history.undoStack.at(-1);
+  if (!edit) return history;
   return {
-    edit,
-    history: { strokes: applyStrokeEdit(strokes, edit), undoStack: [...undoStack, edit], redoStack: [] },
+    strokes: applyStrokeEdit(history.strokes, { ...edit, operation: edit.operation === 'add' ? 'remove' : 'add' }),
+    undoStack: history.undoStack.slice(0, -1),
+    redoStack: [...history.redoStack, edit],
   };
 }
 
-export function undoEdit({ strokes, undoStack, redoStack }: StrokeHistory): HistoryTransition | null {
-  const lastEdit = undoStack[undoStack.length - 1];
-  if (!lastEdit) return null;
-  const edit: StrokeEdit = { ...lastEdit, operation: lastEdit.operation === 'add' ? 'remove' : 'add' };
-  return {
-    edit,
-    history: {
-      strokes: applyStrokeEdit(strokes, edit),
-      undoStack: undoStack.slice(0, -1),
-      redoStack: [...redoStack, lastEdit],
-    },
-  };
-}
-
-export function redoEdit(history: StrokeHistory): HistoryTransition | null {
-  const edit = history.redoStack[history.redoStack.length - 1];
-  if (!edit) return null;
-  return {
-    edit,
-    history: { ...recordEdit(history, edit).history, redoStack: history.redoStack.slice(0, -1) },
-  };
+export function redoEdit(history: StrokeHistory): StrokeHistory {
+  const edit = history.redoStack.at(-1);
+  return edit ? { ...recordEdit(history, edit), redoStack: history.redoStack.slice(0, -1) } : history;
 }

@@ -1,4 +1,4 @@
-import { getNextChapter, getPreviousChapter, mergeVerses } from './verseRefs';
+import { appendNewRefs, getNextChapter, getPreviousChapter, mergeVerses } from './verseRefs';
 import { verseRefSchema } from './verseRefSchema';
 
 test('steps from the last chapter of a book to the next book', () => {
@@ -21,6 +21,11 @@ test('merges unordered verses into ascending runs', () => {
     { book: 1, chapter: 1, verseStart: 1, verseEnd: 3 },
     { book: 1, chapter: 1, verseStart: 10 },
   ]);
+});
+
+test('appends only the refs that are not present', () => {
+  const [first, second] = [{ book: 1, chapter: 1, verseStart: 1 }, { book: 1, chapter: 1, verseStart: 1, verseEnd: 2 }];
+  expect(appendNewRefs([first], [{ ...first }, second])).toEqual([first, second]);
 });
 
 test.each([

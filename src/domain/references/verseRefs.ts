@@ -45,6 +45,15 @@ export function getNextChapter({ book, chapter }: ChapterRef): ChapterRef | null
   return book < BOOKS.length ? { book: book + 1, chapter: 1 } : null;
 }
 
+function areRefsEqual(left: VerseRef, right: VerseRef): boolean {
+  return isSameChapter(left, right) && left.verseStart === right.verseStart && getLastVerse(left) === getLastVerse(right);
+}
+
+/** `refs`, then those of `addedRefs` that it does not hold yet. */
+export function appendNewRefs(refs: readonly VerseRef[], addedRefs: readonly VerseRef[]): VerseRef[] {
+  return [...refs, ...addedRefs.filter((addedRef) => !refs.some((ref) => areRefsEqual(ref, addedRef)))];
+}
+
 /** One ref per run of consecutive verses, in ascending order. */
 export function mergeVerses(chapterRef: ChapterRef, verses: Iterable<number>): VerseRef[] {
   const runs: { start: number; end: number }[] = [];

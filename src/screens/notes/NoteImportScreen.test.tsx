@@ -1,7 +1,8 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { saveTestNote } from '../../../test/factories/saveTestNote';
 import { injectWriteFailure } from '../../../test/injectWriteFailure';
+import { pressControl } from '../../../test/pressControl';
 import { renderScreen } from '../../../test/renderScreen';
 import { createNoteListRepository } from '../../database/notes/createNoteListRepository';
 import type { RepositoryContext } from '../../database/RepositoryContext';
@@ -10,14 +11,11 @@ import { MAX_FILE_BYTE_COUNT, OUTLINE_EXAMPLE } from '../../domain/import/outlin
 const FIRST_NOTE = { title: 'Living water', date: '2026-05-17' };
 const SECOND_NOTE = { title: 'Bread of life', date: '2026-05-24' };
 
-async function pressButton(name: string): Promise<void> {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
 
 async function chooseFile(content: string, seed?: (context: RepositoryContext) => Promise<unknown>) {
   const { services, context } = await renderScreen({ name: 'NoteImport' }, { seed });
   services.fileService.fileToPick = { name: 'sermons.json', content };
-  await pressButton('Choose a file');
+  await pressControl('Choose a file');
   return context;
 }
 
@@ -28,7 +26,7 @@ async function listTitles(context: RepositoryContext): Promise<string[]> {
 
 test('imports the example that it shows', async () => {
   const context = await chooseFile(OUTLINE_EXAMPLE);
-  await pressButton('Add 1 note');
+  await pressControl('Add 1 note');
   await screen.findByText('1 note added');
   expect(await listTitles(context)).toEqual(['Peace with God']);
 });
@@ -45,7 +43,7 @@ test('leaves out a note that already exists', async () => {
     saveTestNote(journal, FIRST_NOTE),
   );
   expect(await screen.findByRole('checkbox', { name: /Already in your notes/ })).not.toBeChecked();
-  await pressButton('Add 1 note');
+  await pressControl('Add 1 note');
   await screen.findByText('1 note added');
   expect(await listTitles(context)).toEqual([SECOND_NOTE.title, FIRST_NOTE.title]);
 });
@@ -54,8 +52,8 @@ test('adds an existing note again once it is selected', async () => {
   const context = await chooseFile(JSON.stringify(FIRST_NOTE), (journal) =>
     saveTestNote(journal, FIRST_NOTE),
   );
-  fireEvent.press(await screen.findByRole('checkbox', { name: /Living water/ }));
-  await pressButton('Add 1 note');
+  await pressControl(/Living water/, 'checkbox');
+  await pressControl('Add 1 note');
   await screen.findByText('1 note added');
   expect(await listTitles(context)).toHaveLength(2);
 });
@@ -73,7 +71,7 @@ test('explains a file that is too large', async () => {
 test('keeps the preview and says so when the write fails', async () => {
   const context = await chooseFile(JSON.stringify(FIRST_NOTE));
   await injectWriteFailure(context.database, 'notes');
-  await pressButton('Add 1 note');
+  await pressControl('Add 1 note');
   expect(await screen.findByText(/No notes were added/)).toBeOnTheScreen();
   expect(screen.getByRole('checkbox', { name: /Living water/ })).toBeChecked();
 });

@@ -1,9 +1,9 @@
-import { useState, type ReactElement } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 
 import { AppTextInput } from '../../../components/AppTextInput';
 import { ChipRow } from '../../../components/ChipRow';
 import { DateTimeSheet } from '../../../components/modals/DateTimeSheet';
-import { Stack } from '../../../components/Stack';
+import { Row, Stack } from '../../../components/Stack';
 import { Tag } from '../../../components/Tag';
 import { parseCalendarDate, toCalendarDate } from '../../../domain/dates/calendarDates';
 import { formatRecentDate } from '../../../domain/dates/formatDates';
@@ -14,12 +14,14 @@ import { NoteDetailsSheet } from './NoteDetailsSheet';
 
 interface NoteHeadingProps {
   editor: NoteEditor;
+  /** Buttons beside the title. */
+  titleActions?: ReactNode;
   onFocusTitle?(): void;
   onSubmitTitle?(): void;
 }
 
 /** The title field, and the tags that open the date picker and the details. */
-export function NoteHeading({ editor, onFocusTitle, onSubmitTitle }: NoteHeadingProps): ReactElement {
+export function NoteHeading({ editor, titleActions, onFocusTitle, onSubmitTitle }: NoteHeadingProps): ReactElement {
   const { content, updateContent } = editor;
   const currentDate = useCurrentDate();
   const [openSheet, setOpenSheet] = useState<'date' | 'details' | null>(null);
@@ -29,7 +31,7 @@ export function NoteHeading({ editor, onFocusTitle, onSubmitTitle }: NoteHeading
 
   return (
     <Stack gap="none">
-      <AppTextInput
+      <Row gap="none"><Stack isFlexible><AppTextInput
         label="Title"
         variant="title"
         placeholder="Title"
@@ -41,7 +43,7 @@ export function NoteHeading({ editor, onFocusTitle, onSubmitTitle }: NoteHeading
         onChangeText={(title) => updateContent({ title: title.replace(/\s*\n\s*/g, ' ') })}
         onFocus={onFocusTitle}
         onSubmitEditing={onSubmitTitle}
-      />
+      /></Stack>{titleActions}</Row>
       <ChipRow isWrapping>
         <Tag label={content.speaker.trim() || 'Speaker'} icon="mic" onPress={openDetails} />
         <Tag
