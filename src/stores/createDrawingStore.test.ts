@@ -28,7 +28,15 @@ test('reports a stroke when its pointer lifts', () => {
   const { store, changes } = createFixture([buildStroke(7)]);
   store.beginTrace(buildFingerSample(10, 10), PEN);
   store.endTrace(buildFingerSample(20, 30));
-  const expectedStroke = buildStroke(8, { id: 'new-0', color: 'blue', width: 'fine', points: [[10, 10], [20, 30]] });
+  const expectedStroke = buildStroke(8, {
+    id: 'new-0',
+    color: 'blue',
+    width: 'fine',
+    points: [
+      [10, 10],
+      [20, 30],
+    ],
+  });
   expect(changes).toEqual([[buildStroke(7), expectedStroke]]);
 });
 

@@ -1,6 +1,13 @@
 import { expect, test, type Locator } from '@playwright/test';
 
-import { createLine, getPage, getStrokes, moveFingers, moveStylus, startHandwrittenNote } from './handwritingSteps';
+import {
+  createLine,
+  getPage,
+  getStrokes,
+  moveFingers,
+  moveStylus,
+  startHandwrittenNote,
+} from './handwritingSteps';
 import { launchApp, openTab, pressButton } from './launchApp';
 
 const FIRST_LINE = createLine([100, 200], [700, 200]);
@@ -42,7 +49,10 @@ test('a stroke has the same page coordinates at any screen size', async ({ page 
 
   await expect(getStrokes(page)).toHaveCount(2);
   for (const stroke of await getStrokes(page).all()) {
-    expect(await measureStroke(stroke)).toMatchObject({ centerX: expect.closeTo(400, -1), centerY: expect.closeTo(200, -1) });
+    expect(await measureStroke(stroke)).toMatchObject({
+      centerX: expect.closeTo(400, -1),
+      centerY: expect.closeTo(200, -1),
+    });
   }
 });
 

@@ -22,18 +22,29 @@ export async function startHandwrittenNote(page: Page): Promise<void> {
   await expect(page.getByRole('dialog')).toHaveCount(0);
 }
 
-async function toScreenPoints(page: Page, points: PagePoint[], pageNumber: number): Promise<{ x: number; y: number }[]> {
+async function toScreenPoints(
+  page: Page,
+  points: PagePoint[],
+  pageNumber: number,
+): Promise<{ x: number; y: number }[]> {
   const box = (await getPage(page, pageNumber).boundingBox())!;
   const scale = box.width / PAGE_WIDTH;
   return points.map(([x, y]) => ({ x: box.x + x * scale, y: box.y + y * scale }));
 }
 
 /** Moves `fingerCount` fingers side by side along `points`. */
-export async function moveFingers(page: Page, points: PagePoint[], { fingerCount = 1, pageNumber = 1 } = {}): Promise<void> {
+export async function moveFingers(
+  page: Page,
+  points: PagePoint[],
+  { fingerCount = 1, pageNumber = 1 } = {},
+): Promise<void> {
   const session = await page.context().newCDPSession(page);
   for (const [index, { x, y }] of (await toScreenPoints(page, points, pageNumber)).entries()) {
     const touchPoints = Array.from({ length: fingerCount }, (_, id) => ({ id, x: x + id * 40, y }));
-    await session.send('Input.dispatchTouchEvent', { type: index === 0 ? 'touchStart' : 'touchMove', touchPoints });
+    await session.send('Input.dispatchTouchEvent', {
+      type: index === 0 ? 'touchStart' : 'touchMove',
+      touchPoints,
+    });
   }
   await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
   await session.detach();
@@ -44,9 +55,18 @@ export async function moveStylus(page: Page, points: PagePoint[], force = 0.5): 
   const screenPoints = await toScreenPoints(page, points, 1);
   const stylus = { pointerType: 'pen', button: 'left', buttons: 1, force } as const;
   for (const [index, point] of screenPoints.entries()) {
-    await session.send('Input.dispatchMouseEvent', { ...stylus, ...point, type: index === 0 ? 'mousePressed' : 'mouseMoved' });
+    await session.send('Input.dispatchMouseEvent', {
+      ...stylus,
+      ...point,
+      type: index === 0 ? 'mousePressed' : 'mouseMoved',
+    });
   }
-  await session.send('Input.dispatchMouseEvent', { ...stylus, ...screenPoints.at(-1)!, buttons: 0, type: 'mouseReleased' });
+  await session.send('Input.dispatchMouseEvent', {
+    ...stylus,
+    ...screenPoints.at(-1)!,
+    buttons: 0,
+    type: 'mouseReleased',
+  });
   await session.detach();
 }
 

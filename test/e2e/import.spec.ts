@@ -11,7 +11,13 @@ test.beforeEach(async ({ page }) => {
 });
 
 test('acceptance 10: an invalid JSON file shows its errors and creates no note', async ({ page }) => {
-  const lines = ['[', '{"title": "Valid", "date": "2026-03-01"},', '{"date": "2026-03-08"},', '{"title": "C", "date": "2026-02-30"}', ']'];
+  const lines = [
+    '[',
+    '{"title": "Valid", "date": "2026-03-01"},',
+    '{"date": "2026-03-08"},',
+    '{"title": "C", "date": "2026-02-30"}',
+    ']',
+  ];
   await chooseOutlineFile(page, lines.join('\n'));
 
   await expect(page.getByText('Line 3')).toBeVisible();

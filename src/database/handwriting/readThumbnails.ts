@@ -5,7 +5,10 @@ import type { NoteSummary } from '../../models/Note';
 import { readFirstPageStrokes } from './strokeReads';
 
 /** By note id. Save stores a note's thumbnail; a draft's is made from its strokes. */
-export async function readThumbnails(executor: SqlExecutor, notes: readonly NoteSummary[]): Promise<Map<string, Thumbnail>> {
+export async function readThumbnails(
+  executor: SqlExecutor,
+  notes: readonly NoteSummary[],
+): Promise<Map<string, Thumbnail>> {
   const handwrittenNotes = notes.filter((note) => note.kind === 'handwritten');
   if (handwrittenNotes.length === 0) return new Map();
   const savedIds = handwrittenNotes.filter((note) => !note.hasDraft).map((note) => note.id);
@@ -17,6 +20,7 @@ export async function readThumbnails(executor: SqlExecutor, notes: readonly Note
     [JSON.stringify(savedIds)],
   );
   const thumbnails = new Map(rows.map((row) => [row.noteId, JSON.parse(row.thumbnail) as Thumbnail]));
-  for (const [noteId, strokes] of await readFirstPageStrokes(executor, draftIds)) thumbnails.set(noteId, createThumbnail(strokes));
+  for (const [noteId, strokes] of await readFirstPageStrokes(executor, draftIds))
+    thumbnails.set(noteId, createThumbnail(strokes));
   return thumbnails;
 }

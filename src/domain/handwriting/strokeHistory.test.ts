@@ -9,11 +9,16 @@ const UNDONE_HISTORY: StrokeHistory = {
 };
 
 test('undoes a stroke by removing it', () => {
-  expect(undoEdit(recordEdit(INITIAL_HISTORY, { operation: 'add', strokes: [third] }))).toEqual(UNDONE_HISTORY);
+  expect(undoEdit(recordEdit(INITIAL_HISTORY, { operation: 'add', strokes: [third] }))).toEqual(
+    UNDONE_HISTORY,
+  );
 });
 
 test('restores an erased stroke beneath the later ones', () => {
-  expect(undoEdit(recordEdit(INITIAL_HISTORY, { operation: 'remove', strokes: [first] })).strokes).toEqual([first, second]);
+  expect(undoEdit(recordEdit(INITIAL_HISTORY, { operation: 'remove', strokes: [first] })).strokes).toEqual([
+    first,
+    second,
+  ]);
 });
 
 test('redoes an undone stroke', () => {

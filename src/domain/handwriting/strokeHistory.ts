@@ -22,7 +22,10 @@ export function undoEdit(history: StrokeHistory): StrokeHistory {
   const edit = history.undoStack.at(-1);
   if (!edit) return history;
   return {
-    strokes: applyStrokeEdit(history.strokes, { ...edit, operation: edit.operation === 'add' ? 'remove' : 'add' }),
+    strokes: applyStrokeEdit(history.strokes, {
+      ...edit,
+      operation: edit.operation === 'add' ? 'remove' : 'add',
+    }),
     undoStack: history.undoStack.slice(0, -1),
     redoStack: [...history.redoStack, edit],
   };

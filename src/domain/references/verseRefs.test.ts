@@ -24,7 +24,10 @@ test('merges unordered verses into ascending runs', () => {
 });
 
 test('appends only the refs that are not present', () => {
-  const [first, second] = [{ book: 1, chapter: 1, verseStart: 1 }, { book: 1, chapter: 1, verseStart: 1, verseEnd: 2 }];
+  const [first, second] = [
+    { book: 1, chapter: 1, verseStart: 1 },
+    { book: 1, chapter: 1, verseStart: 1, verseEnd: 2 },
+  ];
   expect(appendNewRefs([first], [{ ...first }, second])).toEqual([first, second]);
 });
 

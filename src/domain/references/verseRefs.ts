@@ -46,7 +46,11 @@ export function getNextChapter({ book, chapter }: ChapterRef): ChapterRef | null
 }
 
 function areRefsEqual(left: VerseRef, right: VerseRef): boolean {
-  return isSameChapter(left, right) && left.verseStart === right.verseStart && getLastVerse(left) === getLastVerse(right);
+  return (
+    isSameChapter(left, right) &&
+    left.verseStart === right.verseStart &&
+    getLastVerse(left) === getLastVerse(right)
+  );
 }
 
 /** `refs`, then those of `addedRefs` that it does not hold yet. */

@@ -11,7 +11,6 @@ import { MAX_FILE_BYTE_COUNT, OUTLINE_EXAMPLE } from '../../domain/import/outlin
 const FIRST_NOTE = { title: 'Living water', date: '2026-05-17' };
 const SECOND_NOTE = { title: 'Bread of life', date: '2026-05-24' };
 
-
 async function chooseFile(content: string, seed?: (context: RepositoryContext) => Promise<unknown>) {
   const { services, context } = await renderScreen({ name: 'NoteImport' }, { seed });
   services.fileService.fileToPick = { name: 'sermons.json', content };

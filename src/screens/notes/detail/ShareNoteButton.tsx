@@ -14,7 +14,12 @@ export function ShareNoteButton({ note }: { note: Note }): ReactElement {
   const isHandwritten = note.kind === 'handwritten';
   return (
     <>
-      <HeaderButton icon="share" label="Share" isDisabled={pdfMutation.isPending} onPress={() => setIsSheetOpen(true)} />
+      <HeaderButton
+        icon="share"
+        label="Share"
+        isDisabled={pdfMutation.isPending}
+        onPress={() => setIsSheetOpen(true)}
+      />
       {isSheetOpen && (
         <ActionSheet
           title="Share this note"

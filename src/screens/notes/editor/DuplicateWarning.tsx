@@ -12,7 +12,13 @@ import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useCurrentDate } from '../../../hooks/useCurrentDate';
 import type { DuplicateNote } from '../../../models/DuplicateNote';
 
-export function DuplicateWarning({ duplicate, onClose }: { duplicate: DuplicateNote; onClose(): void }): ReactElement {
+export function DuplicateWarning({
+  duplicate,
+  onClose,
+}: {
+  duplicate: DuplicateNote;
+  onClose(): void;
+}): ReactElement {
   const navigation = useAppNavigation();
   const currentDate = useCurrentDate();
 
@@ -23,9 +29,17 @@ export function DuplicateWarning({ duplicate, onClose }: { duplicate: DuplicateN
 
   return (
     <Sheet title="This looks like a duplicate" onClose={onClose}>
-      <AppText color="textSecondary">What you pasted is {duplicate.similarity === 1 ? 'the same' : 'almost the same'} as a note you already have.</AppText>
+      <AppText color="textSecondary">
+        What you pasted is {duplicate.similarity === 1 ? 'the same' : 'almost the same'} as a note you already
+        have.
+      </AppText>
       <ListGroup>
-        <ListRow icon="copy" tone="accent" title={getNoteTitle(duplicate)} subtitle={formatNoteCaption(duplicate, currentDate)} />
+        <ListRow
+          icon="copy"
+          tone="accent"
+          title={getNoteTitle(duplicate)}
+          subtitle={formatNoteCaption(duplicate, currentDate)}
+        />
       </ListGroup>
       <Stack gap="xs">
         <Button label="Open that note" onPress={openDuplicate} />

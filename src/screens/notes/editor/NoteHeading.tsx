@@ -21,7 +21,12 @@ interface NoteHeadingProps {
 }
 
 /** The title field, and the tags that open the date picker and the details. */
-export function NoteHeading({ editor, titleActions, onFocusTitle, onSubmitTitle }: NoteHeadingProps): ReactElement {
+export function NoteHeading({
+  editor,
+  titleActions,
+  onFocusTitle,
+  onSubmitTitle,
+}: NoteHeadingProps): ReactElement {
   const { content, updateContent } = editor;
   const currentDate = useCurrentDate();
   const [openSheet, setOpenSheet] = useState<'date' | 'details' | null>(null);
@@ -31,19 +36,24 @@ export function NoteHeading({ editor, titleActions, onFocusTitle, onSubmitTitle 
 
   return (
     <Stack gap="none">
-      <Row gap="none"><Stack isFlexible><AppTextInput
-        label="Title"
-        variant="title"
-        placeholder="Title"
-        value={content.title}
-        multiline
-        scrollEnabled={false}
-        submitBehavior="blurAndSubmit"
-        returnKeyType="next"
-        onChangeText={(title) => updateContent({ title: title.replace(/\s*\n\s*/g, ' ') })}
-        onFocus={onFocusTitle}
-        onSubmitEditing={onSubmitTitle}
-      /></Stack>{titleActions}</Row>
+      <Row gap="none">
+        <Stack isFlexible>
+          <AppTextInput
+            label="Title"
+            variant="title"
+            placeholder="Title"
+            value={content.title}
+            multiline
+            scrollEnabled={false}
+            submitBehavior="blurAndSubmit"
+            returnKeyType="next"
+            onChangeText={(title) => updateContent({ title: title.replace(/\s*\n\s*/g, ' ') })}
+            onFocus={onFocusTitle}
+            onSubmitEditing={onSubmitTitle}
+          />
+        </Stack>
+        {titleActions}
+      </Row>
       <ChipRow isWrapping>
         <Tag label={content.speaker.trim() || 'Speaker'} icon="mic" onPress={openDetails} />
         <Tag

@@ -9,7 +9,8 @@ export function PasteButton({ onPaste }: { onPaste(text: string): void }): React
   function pasteClipboard(): void {
     getStringAsync().then(
       // iOS also gives an empty string when its paste prompt is refused.
-      (text) => (text ? onPaste(text.replace(/\r\n?/g, '\n')) : showSnackbar({ message: 'There’s no text to paste.' })),
+      (text) =>
+        text ? onPaste(text.replace(/\r\n?/g, '\n')) : showSnackbar({ message: 'There’s no text to paste.' }),
       (error: unknown) => reportError(error, 'That couldn’t be pasted. Please try again.'),
     );
   }

@@ -29,7 +29,11 @@ export function HandwrittenNoteEditor({ editor }: { editor: NoteEditor }): React
   const reader = useEditorReader(editor.noteId);
   const [isLessonOpen, setIsLessonOpen] = useState(false);
   const [store] = useState(() =>
-    createDrawingStore({ strokes: editor.strokes, createId: () => randomSource.createId(), onChange: editor.updateStrokes }),
+    createDrawingStore({
+      strokes: editor.strokes,
+      createId: () => randomSource.createId(),
+      onChange: editor.updateStrokes,
+    }),
   );
 
   // iOS would take a stroke from left to right for the swipe that goes back.
@@ -59,13 +63,21 @@ export function HandwrittenNoteEditor({ editor }: { editor: NoteEditor }): React
     <ReaderSplitView paneRefs={reader.paneRefs} onInsertPassage={addPassage} onClosePane={reader.closePane}>
       <Screen background="surface" header={<NoteEditorHeader editor={editor} />}>
         <DraftGuard autosave={editor.autosave} />
-        <ScrollView keyboardShouldPersistTaps="handled" style={styles.heading} contentContainerStyle={styles.headingContent}>
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          style={styles.heading}
+          contentContainerStyle={styles.headingContent}
+        >
           <NoteHeading editor={editor} titleActions={titleActions} />
         </ScrollView>
         <HandwritingCanvas store={store} />
         <View style={{ height: bottomInset }} />
         {isLessonOpen && (
-          <LessonSheet initialValue={content.lessonText} onChange={(lessonText) => updateContent({ lessonText })} onClose={() => setIsLessonOpen(false)} />
+          <LessonSheet
+            initialValue={content.lessonText}
+            onChange={(lessonText) => updateContent({ lessonText })}
+            onClose={() => setIsLessonOpen(false)}
+          />
         )}
       </Screen>
     </ReaderSplitView>
@@ -75,5 +87,12 @@ export function HandwrittenNoteEditor({ editor }: { editor: NoteEditor }): React
 const styles = StyleSheet.create({
   // A long title or large text scrolls here and leaves the rest to the page.
   heading: { flexGrow: 0, maxHeight: '30%' },
-  headingContent: { alignSelf: 'center', width: '100%', maxWidth: SIZES.maxContentWidth, paddingTop: SPACING.sm, paddingLeft: SPACING.lg, paddingRight: SPACING.sm },
+  headingContent: {
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: SIZES.maxContentWidth,
+    paddingTop: SPACING.sm,
+    paddingLeft: SPACING.lg,
+    paddingRight: SPACING.sm,
+  },
 });

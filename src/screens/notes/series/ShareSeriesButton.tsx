@@ -6,5 +6,12 @@ import type { Series } from '../../../models/Series';
 
 export function ShareSeriesButton({ series }: { series: Series }): ReactElement {
   const { mutate: sharePdf, isPending } = useShareSeriesPdf();
-  return <HeaderButton icon="share" label="Share series as a PDF" isDisabled={isPending} onPress={() => sharePdf(series)} />;
+  return (
+    <HeaderButton
+      icon="share"
+      label="Share series as a PDF"
+      isDisabled={isPending}
+      onPress={() => sharePdf(series)}
+    />
+  );
 }
