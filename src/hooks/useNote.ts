@@ -1,6 +1,7 @@
 import { useMutation, useQuery, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
 
 import { createNoteRepository } from '../database/notes/createNoteRepository';
+import type { Stroke, StrokeEdit } from '../models/Handwriting';
 import type { EditableNote, Note, NoteContent } from '../models/Note';
 import { useRepository } from './useRepository';
 
@@ -13,12 +14,23 @@ export function useNote(noteId: string): UseQueryResult<Note | null> {
   });
 }
 
+export function useSavedStrokes(noteId: string): UseQueryResult<Stroke[]> {
+  const repository = useRepository(createNoteRepository);
+  return useQuery({
+    queryKey: ['notes', 'strokes', noteId],
+    meta: { reads: ['notes'] },
+    queryFn: () => repository.getSavedStrokes(noteId),
+    // A note can hold megabytes of points.
+    gcTime: 0,
+  });
+}
+
 export function useHasDraft(noteId: string): boolean {
   const repository = useRepository(createNoteRepository);
   const query = useQuery({
     queryKey: ['notes', 'hasDraft', noteId],
     meta: { reads: ['notes'] },
-    queryFn: async () => (await repository.getEditableNote(noteId)).draftContent !== null,
+    queryFn: () => repository.hasDraft(noteId),
   });
   return query.data ?? false;
 }
@@ -33,10 +45,12 @@ export function useEditableNote(noteId: string, editorId: string): UseQueryResul
   });
 }
 
-export function useSaveNote(noteId: string): UseMutationResult<void, Error, NoteContent> {
+export function useSaveNote(
+  noteId: string,
+): UseMutationResult<void, Error, { content: NoteContent; strokeEdits: StrokeEdit[] }> {
   const repository = useRepository(createNoteRepository);
   return useMutation({
-    mutationFn: (content) => repository.saveNote(noteId, content),
+    mutationFn: ({ content, strokeEdits }) => repository.saveNote(noteId, content, strokeEdits),
     meta: { writes: ['notes'], errorMessage: 'The note couldn’t be saved. Your text is still here.' },
   });
 }

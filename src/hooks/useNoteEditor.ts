@@ -2,33 +2,30 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, useRef, useState } from 'react';
 
 import { createNoteRepository } from '../database/notes/createNoteRepository';
+import { diffStrokes } from '../domain/handwriting/diffStrokes';
+import { hasUnsavedChanges, type NoteRevision } from '../domain/notes/hasUnsavedChanges';
 import { isContentEmpty } from '../domain/notes/noteContent';
+import type { Stroke } from '../models/Handwriting';
 import type { EditableNote, NoteContent } from '../models/Note';
 import { invalidateResources } from '../services/queryCache';
 import { useDraftAutosave, type DraftAutosave } from './useDraftAutosave';
 import { useDiscardDraft, useSaveNote } from './useNote';
 import { useRepository } from './useRepository';
 
-export interface NoteEditor {
+export interface NoteEditor extends NoteRevision {
   noteId: string;
-  content: NoteContent;
   /** True until the note is first saved. */
   isNew: boolean;
-  /** True when `content` differs from the saved note, or from a new note's prefilled content. */
+  /** True when it differs from the saved note, or from a new note's prefilled content. */
   hasChanges: boolean;
   canSave: boolean;
   isSaving: boolean;
   autosave: DraftAutosave;
   updateContent(changes: Partial<NoteContent>): void;
+  /** Writes the draft at once. */
+  updateStrokes(strokes: readonly Stroke[]): void;
   saveNote(onSaved: () => void): Promise<void>;
   discardChanges(onDiscarded: () => void): Promise<void>;
-}
-
-function areContentsEqual(left: NoteContent, right: NoteContent): boolean {
-  const keys = Object.keys(left) as (keyof NoteContent)[];
-  return keys.every(
-    (key) => left[key] === right[key] || JSON.stringify(left[key]) === JSON.stringify(right[key]),
-  );
 }
 
 /** The state of one open note. `newContent` prefills a note that has neither saved content nor a draft. */
@@ -42,10 +39,18 @@ export function useNoteEditor(
   const autosave = useDraftAutosave();
   const saveMutation = useSaveNote(noteId);
   const discardMutation = useDiscardDraft(noteId);
-  const [baseContent] = useState(editableNote.savedContent ?? newContent);
-  const [content, setContent] = useState(editableNote.draftContent ?? baseContent);
+  const [base] = useState({
+    content: editableNote.savedContent ?? newContent,
+    strokes: editableNote.savedStrokes,
+  });
+  const [revision, setRevision] = useState<NoteRevision>({
+    content: editableNote.draftContent ?? base.content,
+    strokes: editableNote.draftStrokes,
+  });
   // Two changes can arrive before the next render.
-  const latestContent = useRef(content);
+  const latestRevision = useRef(revision);
+  // Each write sends the difference from these, so a retry also carries the strokes of a failed write.
+  const storedStrokes = useRef(revision.strokes);
   const isNew = editableNote.savedContent === null;
   const { flushWrite } = autosave;
 
@@ -55,41 +60,52 @@ export function useNoteEditor(
     [flushWrite, queryClient],
   );
 
-  function isWorthKeeping(nextContent: NoteContent): boolean {
-    return !areContentsEqual(nextContent, baseContent) && !(isNew && isContentEmpty(nextContent));
+  async function writeDraft(draft: NoteRevision): Promise<void> {
+    await (hasUnsavedChanges(draft, base, isNew)
+      ? repository.saveDraft(noteId, draft.content, diffStrokes(storedStrokes.current, draft.strokes))
+      : repository.discardDraft(noteId));
+    storedStrokes.current = draft.strokes;
+  }
+
+  function updateRevision(changes: Partial<NoteRevision>): void {
+    const nextRevision = { ...latestRevision.current, ...changes };
+    latestRevision.current = nextRevision;
+    setRevision(nextRevision);
+    autosave.scheduleWrite(() => writeDraft(nextRevision));
   }
 
   return {
+    ...revision,
     noteId,
-    content,
     isNew,
-    hasChanges: isWorthKeeping(content),
-    canSave: !isNew || !isContentEmpty(content),
+    hasChanges: hasUnsavedChanges(revision, base, isNew),
+    canSave: !isNew || !isContentEmpty(revision.content) || revision.strokes.length > 0,
     isSaving: saveMutation.isPending,
     autosave,
 
-    updateContent(changes) {
-      const nextContent = { ...latestContent.current, ...changes };
-      latestContent.current = nextContent;
-      setContent(nextContent);
-      autosave.scheduleWrite(() =>
-        isWorthKeeping(nextContent)
-          ? repository.saveDraft(noteId, nextContent)
-          : repository.discardDraft(noteId),
-      );
+    updateContent: (changes) =>
+      updateRevision({ content: { ...latestRevision.current.content, ...changes } }),
+
+    updateStrokes(strokes) {
+      updateRevision({ strokes });
+      void flushWrite();
     },
 
     async saveNote(onSaved) {
       // The draft goes first, so that the text is stored even if the larger write fails.
       await flushWrite();
-      const savedContent = latestContent.current;
-      saveMutation.mutate(savedContent, {
-        onSuccess: () => {
-          // A change made during the write, such as a late autocorrection, stays as a draft.
-          if (latestContent.current === savedContent) void autosave.cancelWrite().then(onSaved);
-          else onSaved();
+      const savedRevision = latestRevision.current;
+      const strokeEdits = diffStrokes(storedStrokes.current, savedRevision.strokes);
+      saveMutation.mutate(
+        { content: savedRevision.content, strokeEdits },
+        {
+          onSuccess: () => {
+            // A change made during the write, such as a late autocorrection, stays as a draft.
+            if (latestRevision.current === savedRevision) void autosave.cancelWrite().then(onSaved);
+            else onSaved();
+          },
         },
-      });
+      );
     },
 
     async discardChanges(onDiscarded) {

@@ -1,6 +1,7 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 
 import { createExportRepository } from '../database/export/createExportRepository';
+import { createNoteRepository } from '../database/notes/createNoteRepository';
 import { renderNoteDocument, renderSeriesDocument } from '../domain/export/renderNotes';
 import { toSafeFileName } from '../domain/export/toSafeFileName';
 import { getNoteTitle } from '../domain/notes/getNoteTitle';
@@ -13,7 +14,7 @@ const ERROR_MESSAGE = 'The PDF couldn’t be made. Check your phone’s storage 
 
 export function useShareNotePdf(): UseMutationResult<void, Error, Note> {
   const { fileService } = useServices();
-  const repository = useRepository(createExportRepository);
+  const repository = useRepository(createNoteRepository);
   return useMutation({
     async mutationFn(note) {
       const html = renderNoteDocument({ ...note, strokes: await repository.getSavedStrokes(note.id) });

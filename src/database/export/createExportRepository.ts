@@ -5,17 +5,12 @@ import type { RepositoryContext } from '../RepositoryContext';
 
 /** Reads notes as last saved, without their drafts. */
 export interface ExportRepository {
-  getSavedStrokes(noteId: string): Promise<PrintableNote['strokes']>;
   /** In date order. */
   getSeriesNotes(seriesId: string): Promise<PrintableNote[]>;
 }
 
 export function createExportRepository({ database }: RepositoryContext): ExportRepository {
   return {
-    async getSavedStrokes(noteId) {
-      return (await readStrokes(database, [noteId], 'saved')).get(noteId) ?? [];
-    },
-
     async getSeriesNotes(seriesId) {
       const rows = await database.getAll<NoteRow>(
         `SELECT ${NOTE_COLUMNS}

@@ -3,7 +3,7 @@ import { createThumbnail } from '../../domain/handwriting/createThumbnail';
 import type { StrokeEdit } from '../../models/Handwriting';
 import { readFirstPageStrokes } from './strokeReads';
 
-/** Records `edit` as a draft change. Idempotent, so that a failed batch can be retried. */
+/** Records `edit` as a draft change. */
 export async function writeStrokeEdit(
   transaction: SqlExecutor,
   noteId: string,

@@ -2,6 +2,7 @@ import { formatReferences } from '../../domain/references/formatReferences';
 import { getDistinctNames } from '../../domain/text/normalizeText';
 import type { NoteSummary, RecentNoteValues } from '../../models/Note';
 import type { VerseRef } from '../../models/VerseRef';
+import { readThumbnails } from '../handwriting/readThumbnails';
 import type { RepositoryContext } from '../RepositoryContext';
 import { SUMMARY_COLUMNS, toNoteSummary, type NoteRow, type SummaryRow } from './noteRows';
 
@@ -53,7 +54,9 @@ export function createNoteListRepository({ database }: RepositoryContext): NoteL
          LIMIT ${PAGE_SIZE}`,
         { ...(cursor ?? FIRST_CURSOR), folderId },
       );
-      return toPage(rows);
+      const { notes, nextCursor } = toPage(rows);
+      const thumbnails = await readThumbnails(database, notes);
+      return { notes: notes.map((note) => ({ ...note, thumbnail: thumbnails.get(note.id) })), nextCursor };
     },
 
     async listUngroupedNotes(cursor) {

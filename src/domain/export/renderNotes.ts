@@ -1,5 +1,6 @@
 import { THEME_COLORS } from '../../constants/colors';
 import { THEME_INK_COLORS } from '../../constants/inkColors';
+import { LESSON_LABEL } from '../../constants/labels';
 import type { Stroke } from '../../models/Handwriting';
 import type { Note } from '../../models/Note';
 import {
@@ -14,7 +15,7 @@ import { getNoteTitle } from '../notes/getNoteTitle';
 import { parseBodyLines, type BodyLine } from '../notes/parseBodyLines';
 import { formatReferences } from '../references/formatReferences';
 import { formatCount, joinCaption } from '../text/formatText';
-import { describeNote, LESSON_HEADING } from './describeNote';
+import { describeNote } from './describeNote';
 import { html, type Html } from './html';
 import { renderPrintDocument } from './renderPrintDocument';
 
@@ -43,7 +44,7 @@ function renderPage(strokes: readonly Stroke[]): Html {
 function renderLesson(lessonText: string): Html {
   return html`
     <div class="callout">
-      <p class="label">${LESSON_HEADING}</p>
+      <p class="label">${LESSON_LABEL}</p>
       <p class="multiline"><em>${lessonText}</em></p>
     </div>
   `;

@@ -8,6 +8,7 @@ import { useNote } from '../../hooks/useNote';
 import type { ScreenProps } from '../../models/routes/RootStackParams';
 import { NoteMenu } from './detail/NoteMenu';
 import { NoteReadingView } from './detail/NoteReadingView';
+import { ShareNoteButton } from './detail/ShareNoteButton';
 import { SuggestionPrompt } from './detail/SuggestionPrompt';
 
 export function NoteDetailScreen({ navigation, route }: ScreenProps<'NoteDetail'>): ReactElement {
@@ -18,6 +19,7 @@ export function NoteDetailScreen({ navigation, route }: ScreenProps<'NoteDetail'
 
   const actions = noteQuery.data && (
     <>
+      <ShareNoteButton note={noteQuery.data} />
       <HeaderButton icon="edit-2" label="Edit" onPress={openEditor} />
       <HeaderButton icon="more-vertical" label="More" onPress={() => setIsMenuOpen(true)} />
       <NoteMenu note={noteQuery.data} isOpen={isMenuOpen} onClose={() => setIsMenuOpen(false)} />

@@ -11,6 +11,7 @@ import { useServices } from '../../hooks/useServices';
 import type { EditableNote } from '../../models/Note';
 import type { ScreenProps } from '../../models/routes/RootStackParams';
 import { TypedNoteEditor } from './editor/TypedNoteEditor';
+import { HandwrittenNoteEditor } from './handwriting/HandwrittenNoteEditor';
 
 interface LoadedEditorProps {
   params: ScreenProps<'NoteEditor'>['route']['params'];
@@ -26,7 +27,11 @@ function LoadedEditor({ params, noteId, editableNote }: LoadedEditorProps): Reac
     refs,
     folderId,
   });
-  return <TypedNoteEditor editor={editor} />;
+  return editor.content.kind === 'typed' ? (
+    <TypedNoteEditor editor={editor} />
+  ) : (
+    <HandwrittenNoteEditor editor={editor} />
+  );
 }
 
 export function NoteEditorScreen({ navigation, route }: ScreenProps<'NoteEditor'>): ReactElement {

@@ -9,6 +9,7 @@ import { useDeleteSeries, useRenameSeries, useSeriesDetail } from '../../hooks/u
 import type { ScreenProps } from '../../models/routes/RootStackParams';
 import { SeriesMessageList } from './series/SeriesMessageList';
 import { SeriesTitleSheet } from './series/SeriesTitleSheet';
+import { ShareSeriesButton } from './series/ShareSeriesButton';
 
 export function SeriesDetailScreen({ navigation, route }: ScreenProps<'SeriesDetail'>): ReactElement {
   const { seriesId } = route.params;
@@ -20,6 +21,7 @@ export function SeriesDetailScreen({ navigation, route }: ScreenProps<'SeriesDet
 
   const actions = seriesQuery.data && (
     <>
+      {seriesQuery.data.notes.length > 0 && <ShareSeriesButton series={seriesQuery.data} />}
       <HeaderButton icon="edit-2" label="Rename series" onPress={() => setOpenSheet('rename')} />
       <HeaderButton icon="trash-2" label="Delete series" onPress={() => setOpenSheet('delete')} />
     </>

@@ -9,6 +9,7 @@ import { Notice } from '../../../components/Notice';
 import { ScrollContent } from '../../../components/ScrollContent';
 import { Stack } from '../../../components/Stack';
 import { Tag } from '../../../components/Tag';
+import { LESSON_LABEL } from '../../../constants/labels';
 import { formatNoteCaption } from '../../../domain/notes/formatNoteCaption';
 import { getNoteTitle } from '../../../domain/notes/getNoteTitle';
 import { formatReferences } from '../../../domain/references/formatReferences';
@@ -18,6 +19,7 @@ import { useFolder } from '../../../hooks/useFolders';
 import { useHasDraft } from '../../../hooks/useNote';
 import { useOpenReader } from '../../../hooks/useOpenReader';
 import type { Note } from '../../../models/Note';
+import { HandwrittenPageList } from './HandwrittenPageList';
 import { SeriesLink } from './SeriesLink';
 
 export function NoteReadingView({ note, onEdit }: { note: Note; onEdit(): void }): ReactElement {
@@ -27,8 +29,8 @@ export function NoteReadingView({ note, onEdit }: { note: Note; onEdit(): void }
   const folder = useFolder(note.folderId);
   const hasDraft = useHasDraft(note.id);
 
-  return (
-    <ScrollContent>
+  const header = (
+    <Stack>
       {hasDraft && (
         <Notice
           tone="accent"
@@ -58,13 +60,26 @@ export function NoteReadingView({ note, onEdit }: { note: Note; onEdit(): void }
           {folder && <Tag label={folder.name} icon="folder" />}
         </ChipRow>
       </Stack>
-      {note.body.trim() !== '' && <BodyText body={note.body.trimEnd()} onOpenReference={openReader} />}
+    </Stack>
+  );
+  const footer = (
+    <Stack>
       {note.lessonText !== '' && (
-        <LessonCard label="What I’m taking away">
+        <LessonCard label={LESSON_LABEL}>
           <LinkedText variant="lesson" text={note.lessonText} selectable onOpenReference={openReader} />
         </LessonCard>
       )}
       {note.seriesId !== null && <SeriesLink seriesId={note.seriesId} noteId={note.id} />}
+    </Stack>
+  );
+
+  if (note.kind === 'handwritten')
+    return <HandwrittenPageList noteId={note.id} header={header} footer={footer} />;
+  return (
+    <ScrollContent>
+      {header}
+      {note.body.trim() !== '' && <BodyText body={note.body.trimEnd()} onOpenReference={openReader} />}
+      {footer}
     </ScrollContent>
   );
 }

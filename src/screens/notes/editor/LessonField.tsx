@@ -3,8 +3,7 @@ import type { TextInput } from 'react-native';
 
 import { AppTextInput } from '../../../components/AppTextInput';
 import { LessonCard } from '../../../components/LessonCard';
-
-const LABEL = 'What I’m taking away';
+import { LESSON_LABEL } from '../../../constants/labels';
 
 interface LessonFieldProps {
   value: string;
@@ -15,10 +14,10 @@ interface LessonFieldProps {
 
 export function LessonField({ value, onChange, onFocus, ref }: LessonFieldProps): ReactElement {
   return (
-    <LessonCard label={LABEL}>
+    <LessonCard label={LESSON_LABEL}>
       <AppTextInput
         ref={ref}
-        label={LABEL}
+        label={LESSON_LABEL}
         variant="lesson"
         placeholder="One thing to remember this week"
         value={value}

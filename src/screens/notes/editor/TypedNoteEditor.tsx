@@ -9,14 +9,17 @@ import { createIncrementalParser } from '../../../domain/editor/createIncrementa
 import { findMatchAtCaret } from '../../../domain/editor/findMatchAtCaret';
 import { insertQuotation, toggleBullet } from '../../../domain/editor/textEdits';
 import { parseReferences } from '../../../domain/references/parseReferences';
+import { useDuplicateCheck } from '../../../hooks/useDuplicateCheck';
 import type { NoteEditor } from '../../../hooks/useNoteEditor';
 import type { Passage } from '../../../models/BibleVerse';
 import type { VerseRef } from '../../../models/VerseRef';
 import { BodyField } from './BodyField';
+import { DuplicateWarning } from './DuplicateWarning';
 import { EditorToolbar } from './EditorToolbar';
 import { LessonField } from './LessonField';
 import { NoteEditorHeader } from './NoteEditorHeader';
 import { NoteHeading } from './NoteHeading';
+import { PasteButton } from './PasteButton';
 import { ReaderSplitView } from './ReaderSplitView';
 import { useBodyInput } from './useBodyInput';
 import { useEditorReader } from './useEditorReader';
@@ -26,11 +29,13 @@ import { VersePreview } from './VersePreview';
 export function TypedNoteEditor({ editor }: { editor: NoteEditor }): ReactElement {
   const { content, updateContent } = editor;
   const lessonInputRef = useRef<TextInput>(null);
-  const bodyInput = useBodyInput(
-    content.body,
-    (body) => updateContent({ body }),
-    editor.isNew && content.body === '',
-  );
+  const duplicateCheck = useDuplicateCheck(editor.noteId);
+  const bodyInput = useBodyInput({
+    text: content.body,
+    isInitiallyTyping: editor.isNew && content.body === '',
+    onChangeText: (body) => updateContent({ body }),
+    onPaste: duplicateCheck.checkPaste,
+  });
   const reader = useEditorReader(editor.noteId);
   const [parseBody] = useState(() => createIncrementalParser(parseReferences));
   const matches = parseBody(content.body);
@@ -66,6 +71,7 @@ export function TypedNoteEditor({ editor }: { editor: NoteEditor }): ReactElemen
           onPress={() => openReader(matches.at(-1)?.refs ?? content.refs)}
         />
         <IconButton icon="list" label="Bullet" onPress={() => bodyInput.applyEdit(toggleBullet)} />
+        <PasteButton onPaste={bodyInput.pasteText} />
         <IconButton
           icon="feather"
           label="Write what I’m taking away"
@@ -97,6 +103,9 @@ export function TypedNoteEditor({ editor }: { editor: NoteEditor }): ReactElemen
             onChange={(lessonText) => updateContent({ lessonText })}
           />
         </ScrollContent>
+        {duplicateCheck.duplicate && (
+          <DuplicateWarning duplicate={duplicateCheck.duplicate} onClose={duplicateCheck.dismiss} />
+        )}
       </Screen>
     </ReaderSplitView>
   );

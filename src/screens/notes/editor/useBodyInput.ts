@@ -1,6 +1,7 @@
 import { useEffect, useRef, useState } from 'react';
 import { Keyboard, type TextInputProps } from 'react-native';
 
+import { findPastedText } from '../../../domain/duplicates/findPastedText';
 import { continueBullet, type TextState } from '../../../domain/editor/textEdits';
 
 type Selection = { start: number; end: number };
@@ -16,14 +17,24 @@ export interface BodyInput {
   startTyping(caretIndex?: number): void;
   releaseCaret(): void;
   applyEdit(edit: (state: TextState) => TextState): void;
+  /** Replaces the selection. */
+  pasteText(pastedText: string): void;
+}
+
+interface BodyInputOptions {
+  text: string;
+  isInitiallyTyping: boolean;
+  onChangeText(text: string): void;
+  onPaste(paste: { pastedText: string; body: string }): void;
 }
 
 /** Tracks the caret of a multi-line input, continues bullets on Return, and applies toolbar edits. */
-export function useBodyInput(
-  text: string,
-  onChangeText: (text: string) => void,
-  isInitiallyTyping: boolean,
-): BodyInput {
+export function useBodyInput({
+  text,
+  isInitiallyTyping,
+  onChangeText,
+  onPaste,
+}: BodyInputOptions): BodyInput {
   const [isTyping, setIsTyping] = useState(isInitiallyTyping);
   const [hasCaret, setHasCaret] = useState(isInitiallyTyping);
   const [selection, setSelection] = useState<Selection>({ start: text.length, end: text.length });
@@ -62,6 +73,8 @@ export function useBodyInput(
     if (nextState !== typedState) return applyState(nextState);
     setRequestedSelection(undefined);
     onChangeText(nextText);
+    const pastedText = findPastedText(text, nextText);
+    if (pastedText !== null) onPaste({ pastedText, body: nextText });
   }
 
   return {
@@ -71,6 +84,12 @@ export function useBodyInput(
     startTyping,
     releaseCaret: () => setHasCaret(false),
     applyEdit: (edit) => applyState(edit(state)),
+    pasteText(pastedText) {
+      const textToCaret = text.slice(0, Math.min(selection.start, state.caretIndex)) + pastedText;
+      const nextState = { text: textToCaret + text.slice(state.caretIndex), caretIndex: textToCaret.length };
+      applyState(nextState);
+      onPaste({ pastedText, body: nextState.text });
+    },
     inputProps: {
       value: text,
       selection: requestedSelection,

@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useStore } from 'zustand';
@@ -29,6 +29,7 @@ export function HandwritingCanvas({ store }: { store: DrawingStore }): ReactElem
   const scrollStyle = useAnimatedStyle(() => ({ transform: [{ translateY: -scrollOffset.get() * scale }] }));
 
   function handlePointerDown(sample: PointerSample): void {
+    Keyboard.dismiss();
     if (sample.isStylus) recordStylusUse();
     store.beginTrace(sample, toolKind === 'pen' ? { kind: 'pen', color, width } : { kind: 'eraser' });
   }

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
+import { HandwritingThumbnail } from '../../../components/handwriting/HandwritingThumbnail';
 import { Row, Stack } from '../../../components/Stack';
 import { Tag } from '../../../components/Tag';
 import { formatNoteCaption } from '../../../domain/notes/formatNoteCaption';
@@ -32,6 +33,7 @@ export function NoteCard({ note, currentDate, onPress }: NoteCardProps): ReactEl
           {formatNoteCaption(note, currentDate)}
         </AppText>
       </Stack>
+      {note.thumbnail && note.thumbnail.length > 0 && <HandwritingThumbnail thumbnail={note.thumbnail} />}
       {note.excerpt !== '' && (
         <AppText variant="excerpt" numberOfLines={2}>
           {note.excerpt}
