@@ -41,6 +41,11 @@ test('a drawing survives a relaunch as a draft, and is shown once saved', async 
   await expect(getStrokes(page)).toHaveCount(1);
 });
 
+test('a tap leaves a dot', async ({ page }) => {
+  await moveFingers(page, [[300, 300]]);
+  await expect(getStrokes(page)).toHaveCount(1);
+});
+
 test('a stroke has the same page coordinates at any screen size', async ({ page }) => {
   await moveFingers(page, FIRST_LINE);
   await page.setViewportSize({ width: 740, height: 900 });
