@@ -13,7 +13,7 @@ import type { ScreenProps } from '../../models/routes/RootStackParams';
 import { DayThread } from './DayThread';
 import { GroupQueryScreen } from './GroupQueryScreen';
 import { GroupStatusNotice } from './GroupStatusNotice';
-import { CodeChip } from './Invitation';
+import { InviteButton } from './Invitation';
 import { PostComposer, type ComposerMode } from './PostComposer';
 
 const POST_PAGE_SIZE = 100;
@@ -53,7 +53,7 @@ function GroupDay({ dayKey }: { dayKey: GroupDayKey }): ReactElement {
         const day = group.days[dayKey.dayIndex];
         return (
           <Screen
-            header={<ScreenHeader title={getGroupTitle(group)} actions={<CodeChip group={group} />} />}
+            header={<ScreenHeader title={getGroupTitle(group)} actions={<InviteButton group={group} />} />}
             footer={day && areGroupsAvailable && canParticipate(group) ? composer : null}
           >
             {day ? (

@@ -16,7 +16,7 @@ import type { ScreenProps } from '../../models/routes/RootStackParams';
 import { GroupDayRow } from './GroupDayRow';
 import { GroupQueryScreen } from './GroupQueryScreen';
 import { GroupSummary } from './GroupSummary';
-import { CodeChip } from './Invitation';
+import { InviteButton } from './Invitation';
 import { useMarkGroupDayRead } from './useMarkGroupDayRead';
 
 function GroupDetail({ group, activity }: { group: Group; activity: GroupDayActivity[] }): ReactElement {
@@ -29,7 +29,7 @@ function GroupDetail({ group, activity }: { group: Group; activity: GroupDayActi
 
   const headerActions = (
     <>
-      <CodeChip group={group} />
+      <InviteButton group={group} isCompact />
       <HeaderButton
         icon="sliders"
         label="Group options"

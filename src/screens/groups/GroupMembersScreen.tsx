@@ -18,7 +18,7 @@ import type { Group, GroupMember } from '../../models/Group';
 import type { ScreenProps } from '../../models/routes/RootStackParams';
 import { GroupQueryScreen } from './GroupQueryScreen';
 import { GroupStatusNotice } from './GroupStatusNotice';
-import { CodeChip } from './Invitation';
+import { InviteButton } from './Invitation';
 import { MemberAvatar } from './MemberAvatar';
 import { useToggleMemberHidden } from './useToggleMemberHidden';
 
@@ -67,7 +67,7 @@ function GroupMembers({ group }: { group: Group }): ReactElement {
   const [memberToRemove, setMemberToRemove] = useState<GroupMember | null>(null);
 
   return (
-    <Screen header={<ScreenHeader title="Members" actions={<CodeChip group={group} />} />}>
+    <Screen header={<ScreenHeader title="Members" actions={<InviteButton group={group} />} />}>
       <ScreenList
         // A hidden former member is listed, so that their posts can be shown again.
         data={group.members.filter((member) => !member.hasLeft || member.isHidden)}

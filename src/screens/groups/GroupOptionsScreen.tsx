@@ -18,7 +18,7 @@ import type { ScreenProps } from '../../models/routes/RootStackParams';
 import { ExitGroupSheet } from './ExitGroupSheet';
 import { GroupQueryScreen } from './GroupQueryScreen';
 import { GroupStatusNotice } from './GroupStatusNotice';
-import { CodeChip } from './Invitation';
+import { InviteButton } from './Invitation';
 
 function GroupOptions({ group }: { group: Group }): ReactElement {
   const navigation = useAppNavigation();
@@ -26,7 +26,7 @@ function GroupOptions({ group }: { group: Group }): ReactElement {
   const { id: groupId, members, ownMemberId } = group;
 
   return (
-    <Screen header={<ScreenHeader title="Group options" actions={<CodeChip group={group} />} />}>
+    <Screen header={<ScreenHeader title="Group options" actions={<InviteButton group={group} />} />}>
       <ScrollContent>
         <GroupStatusNotice group={group} />
         {members.length > 0 && (

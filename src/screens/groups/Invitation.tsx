@@ -5,6 +5,7 @@ import { AppText } from '../../components/AppText';
 import { ButtonRow } from '../../components/ButtonRow';
 import { HeaderChip } from '../../components/HeaderChip';
 import { Sheet } from '../../components/modals/Sheet';
+import { HeaderButton } from '../../components/ScreenHeader';
 import { Stack } from '../../components/Stack';
 import { SPACING } from '../../constants/dimensions';
 import { BAR_MAX_FONT_SCALE } from '../../constants/typography';
@@ -58,20 +59,34 @@ export function Invitation({ title, code }: InvitationProps): ReactElement {
   );
 }
 
-/** The code in a screen's header. It opens the invitation. */
-export function CodeChip({ group: { title, code, status } }: { group: Group }): ReactElement | null {
+interface InviteButtonProps {
+  group: Group;
+  /** An icon in place of the code, for a header that holds another button. */
+  isCompact?: boolean;
+}
+
+/** The header's button that opens the invitation. */
+export function InviteButton({
+  group: { title, code, status },
+  isCompact,
+}: InviteButtonProps): ReactElement | null {
   const [isOpen, setIsOpen] = useState(false);
   if (!code || status !== 'member') return null;
+  const label = `Invite with code ${code}`;
   return (
     <>
-      <View style={styles.chip}>
-        <HeaderChip
-          label={code}
-          trailingIcon="share"
-          accessibilityLabel={`Invite with code ${code}`}
-          onPress={() => setIsOpen(true)}
-        />
-      </View>
+      {isCompact ? (
+        <HeaderButton icon="user-plus" label={label} onPress={() => setIsOpen(true)} />
+      ) : (
+        <View style={styles.chip}>
+          <HeaderChip
+            label={code}
+            trailingIcon="share"
+            accessibilityLabel={label}
+            onPress={() => setIsOpen(true)}
+          />
+        </View>
+      )}
       {isOpen && (
         <Sheet title="Invite your group" subtitle={title} onClose={() => setIsOpen(false)}>
           <Invitation title={title} code={code} />
