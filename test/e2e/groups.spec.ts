@@ -1,10 +1,13 @@
 import { expect, test } from '@playwright/test';
 
+import { buildDates } from '../../src/domain/groups/groupSchedules';
+import { getBundledSchedule } from '../../src/domain/plans/bundledPlans';
 import {
   createPostgresTestDatabase,
   type PostgresTestDatabase,
 } from '../groupApi/createPostgresTestDatabase';
 import { startServerProcess, type ServerProcess } from '../groupApi/startServerProcess';
+import { TestCaller } from '../groupApi/TestCaller';
 import { joinGroup, openPlans, readGroupCode, sendPost, startGroup } from './groupActions';
 import { launchApp, openTab, pressButton } from './launchApp';
 
@@ -93,4 +96,32 @@ test("a group's reading appears on Today, and marking it in the reader reaches t
   await expect
     .poll(() => database.runQuery('SELECT day_index FROM group_progress WHERE code = $1', [code]))
     .toEqual([{ day_index: 0 }]);
+});
+
+test.describe('on day 200 of a yearly group with a long thread', () => {
+  test.beforeEach(async ({ page }) => {
+    const schedule = getBundledSchedule('yearly');
+    const days = buildDates('2026-06-26', schedule.length, 'daily').map((date, index) => ({
+      date,
+      refs: schedule[index]!,
+    }));
+    const creator = new TestCaller(server.url);
+    const code = await creator.createGroup({ days });
+    for (let postNumber = 1; postNumber <= 40; postNumber += 1)
+      await creator.addPost(code, { text: `Post ${postNumber}` }, 199);
+    await launchApp(page, { api: server.url });
+    await openPlans(page);
+    await joinGroup(page, code, 'Tomas');
+  });
+
+  test('the day list jumps to today', async ({ page }) => {
+    await pressButton(page, 'Jump to the current day');
+    await expect(page.getByRole('button', { name: /^Day 200 · Today.*40 new posts$/ })).toBeInViewport();
+  });
+
+  test('a sent post scrolls into view', async ({ page }) => {
+    await pressButton(page, 'Read and talk');
+    await sendPost(page, 'The last word');
+    await expect(page.getByText('The last word')).toBeInViewport({ ratio: 1 });
+  });
 });
