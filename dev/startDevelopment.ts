@@ -27,6 +27,8 @@ const { result } = concurrently(
         EXPO_PUBLIC_GROUP_API_URL: apiUrl,
         EXPO_OFFLINE: '1',
         EXPO_UNSTABLE_HEADLESS: '1',
+        // Expo would otherwise write a dev/tsconfig.json, which shadows the root one.
+        EXPO_NO_TYPESCRIPT_SETUP: '1',
         BROWSER: 'none',
       },
     },
