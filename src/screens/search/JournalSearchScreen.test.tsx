@@ -12,7 +12,7 @@ const WORRY_QUESTION = 'What did I learn about worry last year?';
 function renderSearch(
   params?: SearchRoutes['JournalSearch'],
   services = createTestServices(),
-): Promise<unknown> {
+): ReturnType<typeof renderScreen> {
   return renderScreen({ name: 'JournalSearch', params }, { seed: seedDemoJournal, services });
 }
 
@@ -73,10 +73,12 @@ describe('Search', () => {
   });
 
   test('offers a retry when the search fails', async () => {
-    const services = createTestServices();
     jest.spyOn(console, 'warn').mockImplementationOnce(() => undefined);
-    jest.spyOn(services.scriptureDatabase, 'getAll').mockRejectedValueOnce(new Error('disk I/O error'));
-    await renderSearch({ query: 'lilies' }, services);
+    const { context } = await renderSearch();
+    await context.database.execute('ALTER TABLE highlights RENAME TO unreadable_highlights');
+    await enterQuery('lilies');
+    await screen.findByText('This couldn’t be loaded');
+    await context.database.execute('ALTER TABLE unreadable_highlights RENAME TO highlights');
     await pressControl('Try again');
     expect(await findResult(/^Consider the lilies/)).toBeOnTheScreen();
   });
