@@ -43,6 +43,8 @@ export function VerseList({
   const windowHeight = useWindowDimensions().height;
   const [initialIndex] = useState(() => verses.findIndex(({ verse }) => verse === initialVerse));
   const [isPositioned, setIsPositioned] = useState(initialIndex <= 0);
+  // Rows change height with the width, as on rotation.
+  const [columnWidth, setColumnWidth] = useState(0);
   const activeIndex = verses.findIndex(({ verse }) => verse === activeVerse);
 
   useEffect(() => {
@@ -51,7 +53,7 @@ export function VerseList({
       if (listRef.current)
         revealRow(listRef.current, activeIndex, Math.min(height, windowHeight - sheetHeight - top));
     });
-  }, [activeIndex, sheetHeight, windowHeight]);
+  }, [activeIndex, columnWidth, sheetHeight, windowHeight]);
 
   // FlashList's initialScrollIndex misses the row when rows are much taller than its estimate.
   async function scrollToInitialVerse(): Promise<void> {
@@ -60,7 +62,12 @@ export function VerseList({
   }
 
   return (
-    <View ref={containerRef} collapsable={false} style={[styles.column, !isPositioned && styles.transparent]}>
+    <View
+      ref={containerRef}
+      collapsable={false}
+      onLayout={(event) => setColumnWidth(event.nativeEvent.layout.width)}
+      style={[styles.column, !isPositioned && styles.transparent]}
+    >
       <FlashList
         {...listProps}
         ref={listRef}

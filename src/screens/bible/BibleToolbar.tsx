@@ -21,7 +21,7 @@ export function BibleToolbar(): ReactElement {
   const navigation = useAppNavigation();
   return (
     <View style={styles.bar}>
-      <Row gap="none" style={styles.content}>
+      <Row isWrapping gap="none" style={styles.content}>
         {DESTINATIONS.map(({ routeName, icon }) => (
           <AppPressable
             key={routeName}
@@ -50,7 +50,7 @@ const useStyles = createThemedStyles((colors) => ({
   content: { alignSelf: 'center', width: '100%', maxWidth: SIZES.maxContentWidth },
   button: {
     flexGrow: 1,
-    flexShrink: 1,
+
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
