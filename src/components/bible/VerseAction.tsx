@@ -29,8 +29,9 @@ export function VerseAction({ icon, label, isDisabled, onPress }: VerseActionPro
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  action: { flexGrow: 1, minWidth: SIZES.touchTarget, gap: SPACING.xs },
+  action: { flexGrow: 1, gap: SPACING.xs },
   tile: {
+    minWidth: SIZES.touchTarget,
     height: SIZES.button,
     alignItems: 'center',
     justifyContent: 'center',
