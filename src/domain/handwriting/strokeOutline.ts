@@ -7,8 +7,25 @@ export const PEN_DIAMETERS: Readonly<Record<PenWidth, number>> = { fine: 3.5, me
 
 const NEUTRAL_PRESSURE = 0.5;
 
-function formatPoint(x = 0, y = 0): string {
+/** In logical page units. A cap has dozens of vertices closer together than a pixel. */
+const MIN_VERTEX_SPACING = 1;
+
+type Vertex = ReturnType<typeof getStroke>[number];
+
+function formatPoint(x: number, y: number): string {
   return `${Math.round(x * 10) / 10} ${Math.round(y * 10) / 10}`;
+}
+
+// Formatting numbers dominates the time to open a full page, so this skips the vertices that add no detail.
+function formatPolygon(polygon: readonly Vertex[], start: Vertex): string {
+  let pathData = `M${formatPoint(start[0], start[1])}`;
+  let control = start;
+  for (const vertex of polygon) {
+    if (Math.hypot(vertex[0] - control[0], vertex[1] - control[1]) < MIN_VERTEX_SPACING) continue;
+    pathData += `Q${formatPoint(control[0], control[1])} ${formatPoint((control[0] + vertex[0]) / 2, (control[1] + vertex[1]) / 2)}`;
+    control = vertex;
+  }
+  return `${pathData}Q${formatPoint(control[0], control[1])} ${formatPoint(start[0], start[1])}Z`;
 }
 
 /** SVG path data for the filled outline of a stroke, as quadratic curves through the midpoints of its polygon. */
@@ -26,11 +43,5 @@ export function createOutlinePath({ points, width }: Pick<Stroke, 'points' | 'wi
       last: true,
     },
   );
-  const [start] = polygon;
-  if (!start) return '';
-  const curves = polygon.map(([x, y], index) => {
-    const [nextX, nextY] = polygon[index + 1] ?? start;
-    return `Q${formatPoint(x, y)} ${formatPoint((x + nextX) / 2, (y + nextY) / 2)}`;
-  });
-  return `M${formatPoint(start[0], start[1])}${curves.join('')}Z`;
+  return polygon[0] ? formatPolygon(polygon, polygon[0]) : '';
 }

@@ -15,6 +15,9 @@ const VERSE_REQUIRED_NAMES = new Set(
 /** Names that mean something else before a lone number unless capitalised: "job 1", "mark 3 pages". */
 const CAPITAL_REQUIRED_NAMES = new Set('acts col ex gal job judges mark mat mic num numbers numb'.split(' '));
 
+/** What makes a lone number a count: "I called John 3 times". */
+const COUNTED_NOUN_PATTERN = / (?:times|(?:minute|hour|day|week|month|year|dollar|pound|mile)s?|percent)\b/y;
+
 const QUARTER_HOUR_PATTERN = /(?:1[0-2]|[1-9]):(?:15|30|45)(?: [a-z]|\?)/y;
 
 function isCapitalised(name: string): boolean {
@@ -26,7 +29,7 @@ function isPrecededByWord(text: string, index: number): boolean {
 }
 
 /** Whether a book name and a number that form a valid reference are more likely ordinary words. */
-export function isProse(text: string, token: BookToken, { hasVerse }: Locations): boolean {
+export function isProse(text: string, token: BookToken, { hasVerse, endIndex }: Locations): boolean {
   if (token.hasChapterWord) return false;
   const key = toBookKey(token.name);
   if (FUNCTION_WORDS.has(key)) {
@@ -35,6 +38,7 @@ export function isProse(text: string, token: BookToken, { hasVerse }: Locations)
     return !isCapitalised(token.name) && isPrecededByWord(text, token.startIndex);
   }
   if (hasVerse) return false;
+  if (matchAt(COUNTED_NOUN_PATTERN, text, endIndex)) return true;
   const endsSentence = token.hasDot && key === toBookKey(token.book.name) && text[token.endIndex - 1] !== '.';
   return (
     endsSentence ||

@@ -100,6 +100,8 @@ test.each([
   'meet John 10:30 am',
   'I thanked John. 3 people came',
   'gave Mark 10%',
+  'I called John 3 times',
+  'met Ruth 2 weeks ago',
   'Daniel 3rd row',
   'landmark 5:3',
 ])('leaves %j as plain text', (text) => {

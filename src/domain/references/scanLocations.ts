@@ -23,7 +23,7 @@ interface Position {
 
 const VERSE_WORD = `(?:verses?|vss?|vv|ver|v)\\.?${SPACE}`;
 const VERSE_SEPARATOR = `${SPACE}:${SPACE}(?:${VERSE_WORD})?|\\.|,?${SPACE}${VERSE_WORD}`;
-const POSITION_PATTERN = new RegExp(`(\\d+)(?:(?:${VERSE_SEPARATOR})(\\d+))?(?:( ?ff|[a-d])\\b)?`, 'iy');
+const POSITION_PATTERN = new RegExp(`(\\d+)(?:(?:${VERSE_SEPARATOR})(\\d+))?(?:( ?ff|[a-f])\\b)?`, 'iy');
 /** What makes a number a quantity or a time: "3rd", "5km", "10%", "3,000", "10:30 am". */
 const UNIT_PATTERN = /[a-z%]|,000| ?(?:[ap]\.?m|[AP]\.?M)\b/y;
 const RANGE_PATTERN = new RegExp(

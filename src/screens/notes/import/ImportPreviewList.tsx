@@ -12,6 +12,7 @@ import { Tag } from '../../../components/Tag';
 import { ICON_SIZES, RADIUS, SIZES, SPACING } from '../../../constants/dimensions';
 import { formatDate } from '../../../domain/dates/formatDates';
 import { quoteExcerpt } from '../../../domain/import/outlineFormat';
+import { getExcerpt } from '../../../domain/notes/noteContent';
 import { formatReferences } from '../../../domain/references/formatReferences';
 import { formatCount, joinCaption } from '../../../domain/text/formatText';
 import { createThemedStyles } from '../../../hooks/createThemedStyles';
@@ -19,7 +20,6 @@ import type { ImportCandidate, ImportPreview } from '../../../models/Outline';
 
 const MAX_LISTED_KEY_COUNT = 12;
 const MAX_THEME_COUNT = 3;
-const EXCERPT_LENGTH = 240;
 const REPETITION_LABELS = { journal: 'Already in your notes', file: 'Repeated in this file' };
 
 interface CandidateCardProps {
@@ -59,7 +59,7 @@ function CandidateCard({
         </Row>
         {outline.body !== '' && (
           <AppText variant="excerpt" numberOfLines={2}>
-            {outline.body.slice(0, EXCERPT_LENGTH).replace(/^- /gm, '').replace(/\n+/g, ' · ')}
+            {getExcerpt({ body: outline.body, lessonText: '' })}
           </AppText>
         )}
         {(warning !== null || outline.refs.length + outline.themes.length > 0) && (
