@@ -4,7 +4,7 @@ import type { Stroke } from '../../models/Handwriting';
 export const PAGE_WIDTH = 1000;
 export const PAGE_HEIGHT = 1400;
 export const PAGE_VIEW_BOX = `0 0 ${PAGE_WIDTH} ${PAGE_HEIGHT}`;
-export const PAGE_GAP = 40;
+const PAGE_GAP = 40;
 export const PAGE_PITCH = PAGE_HEIGHT + PAGE_GAP;
 
 const RULE_SPACING = 80;
