@@ -31,9 +31,9 @@ const lightColors = {
 };
 
 export type ColorName = keyof typeof lightColors;
-export type ThemeColors = Record<ColorName, string>;
+export type ColorPalette = Record<ColorName, string>;
 
-const darkColors: ThemeColors = {
+const darkColors: ColorPalette = {
   header: '#12393A',
   onHeader: '#E9ECEF',
   headerContainer: '#0D2C2D',
@@ -63,7 +63,7 @@ const darkColors: ThemeColors = {
   highlightPurple: '#3D2A4D',
 };
 
-const sepiaColors: ThemeColors = {
+const sepiaColors: ColorPalette = {
   ...lightColors,
   header: '#5C4033',
   onHeader: '#FBF0D9',

@@ -1,4 +1,4 @@
-import type { Book, BookCategory } from '../models/Book';
+import type { ScriptureBook, BookCategory } from '../models/ScriptureBook';
 import { VERSE_COUNTS } from './verseCounts';
 
 const OLD_TESTAMENT_BOOK_COUNT = 39;
@@ -72,7 +72,7 @@ const BOOK_ROWS: readonly [name: string, shortName: string, category: BookCatego
   ['Revelation', 'Rev', 'prophecy'],
 ];
 
-export const BOOKS: readonly Book[] = BOOK_ROWS.map(([name, shortName, category], index) => ({
+export const BOOKS: readonly ScriptureBook[] = BOOK_ROWS.map(([name, shortName, category], index) => ({
   number: index + 1,
   name,
   shortName,
@@ -81,7 +81,7 @@ export const BOOKS: readonly Book[] = BOOK_ROWS.map(([name, shortName, category]
   verseCounts: VERSE_COUNTS[index] ?? [],
 }));
 
-export function getBook(bookNumber: number): Book {
+export function getBook(bookNumber: number): ScriptureBook {
   const book = BOOKS[bookNumber - 1];
   if (!book) throw new RangeError(`Invalid bookNumber ${bookNumber}: expected 1 to ${BOOKS.length}`);
   return book;

@@ -1,12 +1,12 @@
 import { StyleSheet } from 'react-native';
 
-import type { ThemeColors, ThemeName } from '../constants/colors';
+import type { ColorPalette, ThemeName } from '../constants/colors';
 import { THEME_COLORS } from '../constants/colors';
 import { useAppTheme } from './useAppTheme';
 
 /** Returns a hook for a style sheet that is built once per theme. */
 export function createThemedStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
-  buildStyles: (colors: ThemeColors) => Styles,
+  buildStyles: (colors: ColorPalette) => Styles,
 ): () => Styles {
   const stylesByTheme: Partial<Record<ThemeName, Styles>> = {};
 

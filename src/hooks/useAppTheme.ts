@@ -1,11 +1,11 @@
 import { useColorScheme } from 'react-native';
 
-import { THEME_COLORS, type ThemeColors, type ThemeName } from '../constants/colors';
+import { THEME_COLORS, type ColorPalette, type ThemeName } from '../constants/colors';
 import { useSettingsStore } from '../stores/settingsStore';
 
 interface AppTheme {
   name: ThemeName;
-  colors: ThemeColors;
+  colors: ColorPalette;
   colorScheme: 'light' | 'dark';
 }
 

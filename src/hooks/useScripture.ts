@@ -8,19 +8,19 @@ import {
 import {
   createScriptureRepository,
   SEARCH_PAGE_SIZE,
-  type BibleSearch,
+  type VerseSearch,
   type ScriptureRepository,
 } from '../database/bible/createScriptureRepository';
 import { createPassage } from '../domain/bible/createPassage';
-import type { BibleSearchResult, BibleVerse, Passage } from '../models/BibleVerse';
+import type { VerseMatch, BibleVerse, Passage } from '../models/BibleVerse';
 import type { BibleVersion } from '../models/BibleVersion';
 import type { VerseRef } from '../models/VerseRef';
 import { useSettingsStore } from '../stores/settingsStore';
 import { useServices } from './useServices';
 
-interface BibleSearchResults {
+interface VerseSearchResults {
   matchCount: number;
-  results: BibleSearchResult[];
+  results: VerseMatch[];
 }
 
 export function useScriptureRepository(): ScriptureRepository {
@@ -52,12 +52,12 @@ export function usePassage(refs: readonly VerseRef[]): UseQueryResult<Passage> {
   });
 }
 
-export function useBibleSearch(search: BibleSearch): UseInfiniteQueryResult<BibleSearchResults> {
+export function useVerseSearch(search: VerseSearch): UseInfiniteQueryResult<VerseSearchResults> {
   const repository = useScriptureRepository();
   return useInfiniteQuery({
     queryKey: ['bibleSearch', search],
-    initialPageParam: null as BibleSearchResult | null,
-    queryFn: async ({ pageParam: previousResult }): Promise<BibleSearchResults> => ({
+    initialPageParam: null as VerseMatch | null,
+    queryFn: async ({ pageParam: previousResult }): Promise<VerseSearchResults> => ({
       // Only the first page's count is read.
       matchCount: previousResult ? 0 : await repository.countMatches(search),
       results: await repository.searchVerses(search, previousResult ?? undefined),

@@ -43,7 +43,7 @@ export interface BookRange {
   lastBook: number;
 }
 
-export type BibleSearchResult = Pick<BibleVerse, 'version' | 'book' | 'chapter' | 'verse' | 'text' | 'spans'>;
+export type VerseMatch = Pick<BibleVerse, 'version' | 'book' | 'chapter' | 'verse' | 'text' | 'spans'>;
 
 export type StyledText = Pick<BibleVerse, 'text' | 'spans'>;
 

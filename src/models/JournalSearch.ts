@@ -60,11 +60,11 @@ export interface VerseResult extends StyledText {
   version: BibleVersion;
 }
 
-export type SearchResult = JournalResult | VerseResult;
+export type JournalSearchResult = JournalResult | VerseResult;
 
-export type ResultKind = SearchResult['kind'];
+export type ResultKind = JournalSearchResult['kind'];
 
-export interface ResultGroup<Result extends SearchResult = SearchResult> {
+export interface ResultGroup<Result extends JournalSearchResult = JournalSearchResult> {
   kind: Result['kind'];
   totalCount: number;
   results: Result[];

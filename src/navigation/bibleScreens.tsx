@@ -1,4 +1,4 @@
-import { BibleSearchScreen } from '../screens/bible/BibleSearchScreen';
+import { VerseSearchScreen } from '../screens/bible/VerseSearchScreen';
 import { HighlightListScreen } from '../screens/bible/HighlightListScreen';
 import { ReaderScreen } from '../screens/bible/ReaderScreen';
 import { RootStack } from './RootStack';
@@ -7,7 +7,7 @@ export const bibleScreens = (
   <RootStack.Group>
     {/* A full-screen back gesture, the default from iOS 26, would take the swipe to the previous chapter. */}
     <RootStack.Screen name="Reader" component={ReaderScreen} options={{ fullScreenGestureEnabled: false }} />
-    <RootStack.Screen name="BibleSearch" component={BibleSearchScreen} />
+    <RootStack.Screen name="VerseSearch" component={VerseSearchScreen} />
     <RootStack.Screen name="Highlights" component={HighlightListScreen} />
   </RootStack.Group>
 );

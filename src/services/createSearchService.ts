@@ -1,5 +1,5 @@
 import {
-  type BibleSearch,
+  type VerseSearch,
   type ScriptureRepository,
   SEARCH_PAGE_SIZE,
 } from '../database/bible/createScriptureRepository';
@@ -13,7 +13,7 @@ import { toVerseId } from '../domain/bible/verseIds';
 import { parseReferenceField } from '../domain/references/parseReferenceField';
 import { createVerseRef } from '../domain/references/verseRefs';
 import { parseSearchQuery, toBibleQueryText } from '../domain/search/parseSearchQuery';
-import type { BibleSearchResult } from '../models/BibleVerse';
+import type { VerseMatch } from '../models/BibleVerse';
 import type { BibleVersion } from '../models/BibleVersion';
 import type { JournalFilters, Page, ResultGroup, ResultKind, VerseResult } from '../models/JournalSearch';
 import type { VerseRef } from '../models/VerseRef';
@@ -35,7 +35,7 @@ const GROUP_PREVIEW_COUNT = 3;
 /** A query that is a reference filters by that passage and has no words. */
 function toSearches({ text, filters, version }: SearchRequest): {
   journal: JournalSearch;
-  bible: BibleSearch;
+  bible: VerseSearch;
 } {
   const passage = parseReferenceField(text);
   const words = passage.length > 0 ? '' : text;
@@ -52,11 +52,7 @@ function toSearches({ text, filters, version }: SearchRequest): {
   };
 }
 
-function toVerseResult(
-  kind: VerseResult['kind'],
-  verse: BibleSearchResult,
-  search: BibleSearch,
-): VerseResult {
+function toVerseResult(kind: VerseResult['kind'], verse: VerseMatch, search: VerseSearch): VerseResult {
   const { version, text } = verse;
   return {
     kind,
@@ -74,7 +70,7 @@ export function createSearchService(
   const journal = createSearchRepository(context);
 
   /** The members of `refs`, which are in canonical order, whose text matches. */
-  async function filterByText(refs: VerseRef[], search: BibleSearch): Promise<VerseRef[]> {
+  async function filterByText(refs: VerseRef[], search: VerseSearch): Promise<VerseRef[]> {
     if (refs.length === 0 || search.clauses.length === 0) return [];
     const verses = await scripture.searchAmongVerses(search, refs);
     const matchedRefs = verses.map((verse) => createVerseRef(verse, verse.verse));

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 
 import { BOOKS, getBook } from '../../data/books';
-import type { Book, BookCategory, Testament } from '../../models/Book';
+import type { ScriptureBook, BookCategory, Testament } from '../../models/ScriptureBook';
 import { SectionLabel } from '../SectionLabel';
 import { SegmentedControl } from '../SegmentedControl';
 import { Stack } from '../Stack';
@@ -36,7 +36,7 @@ export function BookSection({
   books,
   currentBook,
   onSelect,
-}: BookGridProps & { label: string; books: Book[] }): ReactElement {
+}: BookGridProps & { label: string; books: ScriptureBook[] }): ReactElement {
   return (
     <Stack gap="sm">
       <SectionLabel>{label}</SectionLabel>

@@ -48,7 +48,7 @@ export function ReaderHeader({ chapterRef, onOpenRefs, ...headerProps }: ReaderH
             <HeaderButton
               icon="search"
               label="Search the Bible"
-              onPress={() => navigation.push('BibleSearch')}
+              onPress={() => navigation.push('VerseSearch')}
             />
             <AppPressable
               aria-label="Text options"

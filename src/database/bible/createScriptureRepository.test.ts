@@ -6,7 +6,7 @@ import { parseBibleQuery } from '../../domain/bible/parseBibleQuery';
 import { toVerseId } from '../../domain/bible/verseIds';
 import type { BookRange } from '../../models/BibleVerse';
 import type { BibleVersion } from '../../models/BibleVersion';
-import { createScriptureRepository, type BibleSearch } from './createScriptureRepository';
+import { createScriptureRepository, type VerseSearch } from './createScriptureRepository';
 
 const repository = createScriptureRepository(openAssetDatabase('scripture.db'));
 const WHOLE_BIBLE = { firstBook: 1, lastBook: 66 };
@@ -15,7 +15,7 @@ function buildSearch(
   query: string,
   version: BibleVersion = 'KJV',
   books: BookRange = WHOLE_BIBLE,
-): BibleSearch {
+): VerseSearch {
   return { version, clauses: parseBibleQuery(query), books };
 }
 

@@ -1,21 +1,21 @@
 import type { SqlDatabase } from '../../device/SqlDatabase';
 import { toVerseId } from '../../domain/bible/verseIds';
-import type { BibleSearchResult, BibleVerse, VerseHeading } from '../../models/BibleVerse';
+import type { VerseMatch, BibleVerse, VerseHeading } from '../../models/BibleVerse';
 import type { BibleVersion } from '../../models/BibleVersion';
 import type { VerseRef } from '../../models/VerseRef';
 import { parseSpans } from './parseSpans';
-import { queryMatchCount, queryMatchPage, type BibleSearch } from './verseSearchQueries';
+import { queryMatchCount, queryMatchPage, type VerseSearch } from './verseSearchQueries';
 
-export { SEARCH_PAGE_SIZE, type BibleSearch } from './verseSearchQueries';
+export { SEARCH_PAGE_SIZE, type VerseSearch } from './verseSearchQueries';
 
 export interface ScriptureRepository {
   /** The verses in the order of `refs`. A verse that `version` omits has an empty `text`. */
   getVerses(version: BibleVersion, refs: readonly VerseRef[]): Promise<BibleVerse[]>;
-  countMatches(search: BibleSearch): Promise<number>;
+  countMatches(search: VerseSearch): Promise<number>;
   /** One page in canonical order, starting after `previousResult`. */
-  searchVerses(search: BibleSearch, previousResult?: BibleSearchResult): Promise<BibleSearchResult[]>;
+  searchVerses(search: VerseSearch, previousResult?: VerseMatch): Promise<VerseMatch[]>;
   /** The first page of matches among the first verses of `refs`. */
-  searchAmongVerses(search: BibleSearch, refs: readonly VerseRef[]): Promise<BibleSearchResult[]>;
+  searchAmongVerses(search: VerseSearch, refs: readonly VerseRef[]): Promise<VerseMatch[]>;
 }
 
 interface VerseRow extends Pick<BibleVerse, 'book' | 'chapter' | 'verse'> {

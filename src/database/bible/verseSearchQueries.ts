@@ -2,11 +2,11 @@ import { BOOKS } from '../../data/books';
 import type { SqlDatabase, SqlValue } from '../../device/SqlDatabase';
 import type { QueryClause } from '../../domain/bible/parseBibleQuery';
 import { toVerseId } from '../../domain/bible/verseIds';
-import type { BibleSearchResult, BookRange } from '../../models/BibleVerse';
+import type { VerseMatch, BookRange } from '../../models/BibleVerse';
 import type { BibleVersion } from '../../models/BibleVersion';
 import { parseSpans } from './parseSpans';
 
-export interface BibleSearch {
+export interface VerseSearch {
   version: BibleVersion;
   clauses: QueryClause[];
   books: BookRange;
@@ -35,7 +35,7 @@ function toMatchExpression(clauses: QueryClause[]): string {
 
 /** A FROM and WHERE clause. It omits a bound that excludes nothing, since SQLite would test it on every match. */
 function buildMatchSource(
-  { version, clauses, books }: BibleSearch,
+  { version, clauses, books }: VerseSearch,
   { afterId, ids }: VerseIdFilter = {},
 ): { sql: string; params: SqlValue[] } {
   const source = {
@@ -62,7 +62,7 @@ function buildMatchSource(
   return source;
 }
 
-export async function queryMatchCount(database: SqlDatabase, search: BibleSearch): Promise<number> {
+export async function queryMatchCount(database: SqlDatabase, search: VerseSearch): Promise<number> {
   if (search.clauses.length === 0) return 0;
   const { sql, params } = buildMatchSource(search);
   const row = await database.getFirst<{ matchCount: number }>(
@@ -74,9 +74,9 @@ export async function queryMatchCount(database: SqlDatabase, search: BibleSearch
 
 export async function queryMatchPage(
   database: SqlDatabase,
-  search: BibleSearch,
+  search: VerseSearch,
   filter: VerseIdFilter,
-): Promise<BibleSearchResult[]> {
+): Promise<VerseMatch[]> {
   if (search.clauses.length === 0) return [];
   const { sql, params } = buildMatchSource(search, filter);
   // One JSON value crosses the driver faster than 50 rows. CROSS JOIN keeps the subquery's order.

@@ -1,4 +1,4 @@
-import type { BibleSearchResult, VerseSpan } from '../../models/BibleVerse';
+import type { VerseMatch, VerseSpan } from '../../models/BibleVerse';
 import type { QueryClause } from './parseBibleQuery';
 import { HYPHEN_MODES, tokenizeVerse, type SearchToken } from './tokenizeVerse';
 
@@ -16,7 +16,7 @@ function findPhraseMatches(tokens: SearchToken[], terms: string[], isPrefix: boo
 
 /** The ranges of a verse's text that satisfy `clauses`. */
 export function findQueryMatches(
-  { text, version }: Pick<BibleSearchResult, 'text' | 'version'>,
+  { text, version }: Pick<VerseMatch, 'text' | 'version'>,
   clauses: QueryClause[],
 ): VerseSpan[] {
   const tokens = tokenizeVerse(text, HYPHEN_MODES[version]);

@@ -1,11 +1,11 @@
 import { BOOKS } from '../../data/books';
-import type { Book } from '../../models/Book';
+import type { ScriptureBook } from '../../models/ScriptureBook';
 import type { BookVisits, ChapterVisit } from '../../models/YearReview';
 
 export type BookShade = 'none' | 'some' | 'often' | 'most';
 
 export interface ShadedBook {
-  book: Book;
+  book: ScriptureBook;
   shade: BookShade;
 }
 

@@ -1,6 +1,6 @@
 import { BOOK_ALIASES } from '../../data/bookAliases';
 import { BOOKS } from '../../data/books';
-import type { Book } from '../../models/Book';
+import type { ScriptureBook } from '../../models/ScriptureBook';
 
 const ORDINAL_DIGITS: Readonly<Record<string, string>> = {
   i: '1',
@@ -21,7 +21,7 @@ export function toBookKey(name: string): string {
     .replace(/[\s.]/g, '');
 }
 
-function listBookKeys({ name, shortName }: Book): string[] {
+function listBookKeys({ name, shortName }: ScriptureBook): string[] {
   const ordinal = /^\d/.test(name) ? name.charAt(0) : '';
   const aliases = BOOK_ALIASES[name.replace(/^\d /, '')]?.split(' ') ?? [];
   return [toBookKey(name), toBookKey(shortName), ...aliases.map((alias) => ordinal + alias)];
@@ -30,12 +30,12 @@ function listBookKeys({ name, shortName }: Book): string[] {
 const BOOKS_BY_KEY = new Map(BOOKS.flatMap((book) => listBookKeys(book).map((key) => [key, book] as const)));
 
 /** The book with this name, abbreviation or common misspelling. */
-export function findBook(name: string): Book | undefined {
+export function findBook(name: string): ScriptureBook | undefined {
   return BOOKS_BY_KEY.get(toBookKey(name));
 }
 
 /** The books whose name starts with `query`, with or without its ordinal, or that `query` abbreviates. */
-export function filterBooks(query: string): Book[] {
+export function filterBooks(query: string): ScriptureBook[] {
   const queryKey = toBookKey(query);
   const exactBook = BOOKS_BY_KEY.get(queryKey);
   return BOOKS.filter((book) => {

@@ -1,9 +1,9 @@
-import type { Book } from '../../models/Book';
+import type { ScriptureBook } from '../../models/ScriptureBook';
 import { findBook } from './bookNames';
 import { matchAt, SPACE } from './patterns';
 
 export interface BookToken {
-  book: Book;
+  book: ScriptureBook;
   /** The name as typed, with its ordinal and without a trailing dot. */
   name: string;
   hasDot: boolean;

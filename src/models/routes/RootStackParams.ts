@@ -1,7 +1,7 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
-import type { BibleRoutes } from './BibleRoutes';
+import type { ReaderRoutes } from './ReaderRoutes';
 import type { GroupRoutes } from './GroupRoutes';
 import type { ImportRoutes } from './ImportRoutes';
 import type { JourneyRoutes } from './JourneyRoutes';
@@ -16,7 +16,7 @@ import type { WordRoutes } from './WordRoutes';
 
 export type TabParams = Record<'Today' | 'Notes' | 'Bible' | 'Prayer' | 'Journey', undefined>;
 
-export type RootStackParams = { Tabs: NavigatorScreenParams<TabParams> | undefined } & BibleRoutes &
+export type RootStackParams = { Tabs: NavigatorScreenParams<TabParams> | undefined } & ReaderRoutes &
   GroupRoutes &
   ImportRoutes &
   JourneyRoutes &

@@ -1,6 +1,6 @@
 import { useEffect, type ReactElement } from 'react';
 
-import { BibleReader } from '../../components/bible/BibleReader';
+import { ScriptureReader } from '../../components/bible/ScriptureReader';
 import { formatReferences } from '../../domain/references/formatReferences';
 import { useReaderHistory } from '../../hooks/useReaderHistory';
 import type { Passage } from '../../models/BibleVerse';
@@ -24,7 +24,7 @@ export function ReaderScreen({ navigation, route }: ScreenProps<'Reader'>): Reac
   }
 
   return (
-    <BibleReader
+    <ScriptureReader
       key={formatReferences(refs)}
       leading="back"
       initialRefs={refs}

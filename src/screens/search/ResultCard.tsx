@@ -13,7 +13,7 @@ import { formatDate } from '../../domain/dates/formatDates';
 import { formatReferences } from '../../domain/references/formatReferences';
 import { joinCaption } from '../../domain/text/formatText';
 import { createThemedStyles } from '../../hooks/createThemedStyles';
-import type { JournalResult, SearchResult } from '../../models/JournalSearch';
+import type { JournalResult, JournalSearchResult } from '../../models/JournalSearch';
 import { KIND_TILES } from './resultKinds';
 
 function formatCaption({ kind, speaker, date, answeredDate, isPrivate }: JournalResult): string {
@@ -35,7 +35,13 @@ function formatCaption({ kind, speaker, date, answeredDate, isPrivate }: Journal
   }
 }
 
-export function ResultCard({ result, onOpen }: { result: SearchResult; onOpen(): void }): ReactElement {
+export function ResultCard({
+  result,
+  onOpen,
+}: {
+  result: JournalSearchResult;
+  onOpen(): void;
+}): ReactElement {
   const styles = useStyles();
   if ('ref' in result) {
     const label = joinCaption(formatReferences([result.ref]), result.version);

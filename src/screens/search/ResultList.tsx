@@ -9,7 +9,7 @@ import { Row, Stack } from '../../components/Stack';
 import { SIZES, SPACING } from '../../constants/dimensions';
 import { joinCaption } from '../../domain/text/formatText';
 import { useRecentQueries } from '../../hooks/useRecentQueries';
-import type { ResultGroup, ResultKind, SearchResult } from '../../models/JournalSearch';
+import type { ResultGroup, ResultKind, JournalSearchResult } from '../../models/JournalSearch';
 import { PrivatePrayersHint } from './PrivatePrayersHint';
 import { ResultCard } from './ResultCard';
 import { GROUP_LABELS } from './resultKinds';
@@ -19,7 +19,7 @@ import { useOpenResult } from './useOpenResult';
 const TOP_ITEM_COUNT = 4;
 
 /** A group stands for its heading. */
-type ListItem = SearchResult | ResultGroup;
+type ListItem = JournalSearchResult | ResultGroup;
 
 interface ResultListProps extends Pick<ComponentProps<typeof ScreenList>, 'pagedQuery'> {
   /** Becomes a recent query when a result is opened. */

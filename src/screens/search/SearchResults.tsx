@@ -59,7 +59,7 @@ export function SearchResults({ text, filters, onAsk }: SearchResultsProps): Rea
 
   function showAll(kind: ResultKind): void {
     if (kind === 'verse')
-      navigation.push('BibleSearch', { query: toBibleQueryText(text), book: filters.book });
+      navigation.push('VerseSearch', { query: toBibleQueryText(text), book: filters.book });
     else setExpansion({ kind, searchKey });
   }
 

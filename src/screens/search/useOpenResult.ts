@@ -1,8 +1,8 @@
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useOpenReader } from '../../hooks/useOpenReader';
-import type { SearchResult } from '../../models/JournalSearch';
+import type { JournalSearchResult } from '../../models/JournalSearch';
 
-export function useOpenResult(): (result: SearchResult) => void {
+export function useOpenResult(): (result: JournalSearchResult) => void {
   const navigation = useAppNavigation();
   const openReader = useOpenReader();
   return (result) => {

@@ -12,7 +12,7 @@ import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useSettingsStore } from '../../stores/settingsStore';
 import { AppearanceRow } from './AppearanceRow';
 import { useLastBackupCaption } from './backup/useLastBackupCaption';
-import { BibleVersionRow } from './BibleVersionRow';
+import { VersionRow } from './VersionRow';
 import { WordOfDayRow } from './WordOfDayRow';
 
 export function SettingsScreen(): ReactElement {
@@ -51,7 +51,7 @@ export function SettingsScreen(): ReactElement {
 
         <ListGroup label="Reading">
           <AppearanceRow />
-          <BibleVersionRow />
+          <VersionRow />
         </ListGroup>
 
         <ListGroup label="Every day">

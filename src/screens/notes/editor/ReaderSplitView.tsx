@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { BibleReader } from '../../../components/bible/BibleReader';
+import { ScriptureReader } from '../../../components/bible/ScriptureReader';
 import { SIZES } from '../../../constants/dimensions';
 import { formatReferences } from '../../../domain/references/formatReferences';
 import { createThemedStyles } from '../../../hooks/createThemedStyles';
@@ -28,7 +28,7 @@ export function ReaderSplitView({
       <View style={styles.pane}>{children}</View>
       {paneRefs && (
         <View style={[styles.pane, styles.readerPane]}>
-          <BibleReader
+          <ScriptureReader
             key={formatReferences(paneRefs)}
             leading="close"
             onLeadingPress={onClosePane}

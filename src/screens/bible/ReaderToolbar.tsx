@@ -16,7 +16,7 @@ const DESTINATIONS = [
   { routeName: 'Dictionary', icon: 'book' },
 ] as const;
 
-export function BibleToolbar(): ReactElement {
+export function ReaderToolbar(): ReactElement {
   const styles = useStyles();
   const navigation = useAppNavigation();
   return (

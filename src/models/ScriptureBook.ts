@@ -2,7 +2,7 @@ export type BookCategory = 'law' | 'history' | 'poetry' | 'prophecy' | 'gospel' 
 
 export type Testament = 'old' | 'new';
 
-export interface Book {
+export interface ScriptureBook {
   /** 1 (Genesis) to 66 (Revelation). */
   number: number;
   name: string;

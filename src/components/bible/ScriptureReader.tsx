@@ -17,7 +17,7 @@ import { ChapterView, type ChapterViewProps } from './ChapterView';
 import { ReaderHeader, type ReaderHeaderProps } from './ReaderHeader';
 import { SwipePager } from './SwipePager';
 
-interface BibleReaderProps
+interface ScriptureReaderProps
   extends Pick<ReaderHeaderProps, 'leading' | 'onLeadingPress'>, Pick<ChapterViewProps, 'onInsertPassage'> {
   /** Read on mount only. Without any, the reader opens at the Bible tab's position. */
   initialRefs?: readonly VerseRef[];
@@ -34,13 +34,13 @@ interface ReaderLocation {
 }
 
 /** The complete reader with its header. It fills its parent: a screen, or a pane beside a note. */
-export function BibleReader({
+export function ScriptureReader({
   initialRefs = [],
   toolbar,
   onInsertPassage,
   onPositionChange,
   ...headerProps
-}: BibleReaderProps): ReactElement {
+}: ScriptureReaderProps): ReactElement {
   const { recordPassage } = useReaderHistory();
   const [{ position, targetRefs, moveCount }, setLocation] = useState<ReaderLocation>(() => ({
     position: initialRefs[0] ?? useReaderStore.getState().position,

@@ -7,7 +7,7 @@ import { formatChapter } from '../../domain/references/formatReferences';
 import { useBibleVersion } from '../../hooks/useScripture';
 import { useReaderStore } from '../../stores/readerStore';
 
-export function BibleVersionRow(): ReactElement {
+export function VersionRow(): ReactElement {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const version = useBibleVersion();
   const position = useReaderStore((state) => state.position);

@@ -13,7 +13,7 @@ const EXAMPLES = [
   { query: 'John 3:16', explanation: 'Straight to a passage', icon: 'book-open' },
 ] as const;
 
-export function BibleSearchIntro({ onSelectQuery }: { onSelectQuery(query: string): void }): ReactElement {
+export function VerseSearchIntro({ onSelectQuery }: { onSelectQuery(query: string): void }): ReactElement {
   const { queries, clearQueries } = useRecentQueries('bible');
   return (
     <ScrollContent>

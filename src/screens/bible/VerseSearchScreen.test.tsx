@@ -5,7 +5,7 @@ import { renderScreen } from '../../../test/renderScreen';
 import { THEME_COLORS } from '../../constants/colors';
 
 async function searchFor(query: string, options?: Parameters<typeof renderScreen>[1]): Promise<void> {
-  await renderScreen({ name: 'BibleSearch' }, options);
+  await renderScreen({ name: 'VerseSearch' }, options);
   fireEvent.changeText(await screen.findByLabelText('Search the Bible'), query);
 }
 

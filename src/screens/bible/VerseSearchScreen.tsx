@@ -11,12 +11,12 @@ import { useRecentQueries } from '../../hooks/useRecentQueries';
 import { useBibleVersion } from '../../hooks/useScripture';
 import type { ScreenProps } from '../../models/routes/RootStackParams';
 import type { VerseRef } from '../../models/VerseRef';
-import { BibleSearchIntro } from './BibleSearchIntro';
-import { BibleSearchResults } from './BibleSearchResults';
+import { VerseSearchIntro } from './VerseSearchIntro';
+import { VerseSearchResults } from './VerseSearchResults';
 import { FilterBar } from './FilterBar';
 import { SearchScopeChips } from './SearchScopeChips';
 
-export function BibleSearchScreen({ navigation, route }: ScreenProps<'BibleSearch'>): ReactElement {
+export function VerseSearchScreen({ navigation, route }: ScreenProps<'VerseSearch'>): ReactElement {
   const version = useBibleVersion();
   const { addQuery } = useRecentQueries('bible');
   const [input, setInput] = useState(route.params?.query ?? '');
@@ -49,9 +49,9 @@ export function BibleSearchScreen({ navigation, route }: ScreenProps<'BibleSearc
         <SearchScopeChips scope={scope} onChange={setScope} />
       </FilterBar>
       {query === '' ? (
-        <BibleSearchIntro onSelectQuery={setInput} />
+        <VerseSearchIntro onSelectQuery={setInput} />
       ) : (
-        <BibleSearchResults
+        <VerseSearchResults
           key={`${scope} ${query}`}
           query={query}
           scope={scope}

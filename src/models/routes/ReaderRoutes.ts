@@ -1,8 +1,8 @@
 import type { VerseRef } from '../VerseRef';
 
-export type BibleRoutes = {
+export type ReaderRoutes = {
   /** `sourceNoteId` is the note that the reader was opened from. */
   Reader: { refs: VerseRef[]; sourceNoteId?: string };
-  BibleSearch: { query?: string; book?: number } | undefined;
+  VerseSearch: { query?: string; book?: number } | undefined;
   Highlights: undefined;
 };

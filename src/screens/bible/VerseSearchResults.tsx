@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { BibleSearchResultCard } from '../../components/bible/BibleSearchResultCard';
+import { VerseMatchCard } from '../../components/bible/VerseMatchCard';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { ListGroup } from '../../components/ListGroup';
@@ -15,10 +15,10 @@ import { toVerseId } from '../../domain/bible/verseIds';
 import { formatReferences } from '../../domain/references/formatReferences';
 import { parseReferenceQuery } from '../../domain/references/parseReferenceField';
 import { formatCount, joinCaption } from '../../domain/text/formatText';
-import { useBibleSearch, useBibleVersion } from '../../hooks/useScripture';
+import { useVerseSearch, useBibleVersion } from '../../hooks/useScripture';
 import type { VerseRef } from '../../models/VerseRef';
 
-interface BibleSearchResultsProps {
+interface VerseSearchResultsProps {
   query: string;
   scope: SearchScope;
   onChangeQuery(query: string): void;
@@ -26,17 +26,17 @@ interface BibleSearchResultsProps {
   onOpen(refs: VerseRef[]): void;
 }
 
-export function BibleSearchResults({
+export function VerseSearchResults({
   query,
   scope,
   onChangeQuery,
   onChangeScope,
   onOpen,
-}: BibleSearchResultsProps): ReactElement {
+}: VerseSearchResultsProps): ReactElement {
   const version = useBibleVersion();
   const clauses = parseBibleQuery(query);
   const { books, phrase } = describeScope(scope);
-  const searchQuery = useBibleSearch({ version, clauses, books });
+  const searchQuery = useVerseSearch({ version, clauses, books });
   // Without a chapter number, a word such as "mark" or "job" is meant as text.
   const typedRefs = /[a-z].*\d/i.test(query) ? parseReferenceQuery(query) : [];
 
@@ -81,7 +81,7 @@ export function BibleSearchResults({
             </Stack>
           }
           ListEmptyComponent={typedRefs.length > 0 ? null : emptyState}
-          renderItem={({ item }) => <BibleSearchResultCard result={item} clauses={clauses} onOpen={onOpen} />}
+          renderItem={({ item }) => <VerseMatchCard result={item} clauses={clauses} onOpen={onOpen} />}
         />
       )}
     </QueryView>

@@ -5,18 +5,18 @@ import type { QueryClause } from '../../domain/bible/parseBibleQuery';
 import { formatReferences } from '../../domain/references/formatReferences';
 import { createVerseRef } from '../../domain/references/verseRefs';
 import { joinCaption } from '../../domain/text/formatText';
-import type { BibleSearchResult } from '../../models/BibleVerse';
+import type { VerseMatch } from '../../models/BibleVerse';
 import type { VerseRef } from '../../models/VerseRef';
 import { VerseResultCard } from './VerseResultCard';
 
-interface BibleSearchResultCardProps {
-  result: BibleSearchResult;
+interface VerseMatchCardProps {
+  result: VerseMatch;
   clauses: QueryClause[];
   onOpen(refs: VerseRef[]): void;
 }
 
 /** Marks the matches as it renders, so that a search tokenises only the visible results. */
-export function BibleSearchResultCard({ result, clauses, onOpen }: BibleSearchResultCardProps): ReactElement {
+export function VerseMatchCard({ result, clauses, onOpen }: VerseMatchCardProps): ReactElement {
   const refs = [createVerseRef(result, result.verse)];
   return (
     <VerseResultCard
