@@ -25,7 +25,7 @@ export function WordCard({ entry, englishWord, verseRef, style }: WordCardProps)
   return (
     <Card style={style}>
       <Stack gap="none">
-        <Row style={styles.lemmaRow}>
+        <Row isWrapping style={styles.lemmaRow}>
           <AppText role="heading" variant={entry.language === 'Greek' ? 'display' : 'hebrew'} color="primary">
             {entry.lemma}
           </AppText>

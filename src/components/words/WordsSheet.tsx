@@ -80,7 +80,7 @@ function VerseWordsSheet({ verseRef, onClose, children }: VerseWordsSheetProps):
       onClose={onClose}
     >
       {children}
-      {bibleVersion !== 'KJV' && <Notice message="These words follow the KJV’s wording of the verse." />}
+      {bibleVersion !== 'KJV' && <Notice message="These words follow the KJV." />}
       <QueryView query={wordsQuery} layout="inline">
         {(verseWords) =>
           selectedChoice ? (

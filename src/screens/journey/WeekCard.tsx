@@ -7,7 +7,7 @@ import { Card } from '../../components/Card';
 import { CardLabel } from '../../components/CardLabel';
 import { Icon } from '../../components/Icon';
 import { Row } from '../../components/Stack';
-import { RADIUS, SPACING } from '../../constants/dimensions';
+import { RADIUS } from '../../constants/dimensions';
 import { BAR_MAX_FONT_SCALE } from '../../constants/typography';
 import { parseCalendarDate } from '../../domain/dates/calendarDates';
 import { createThemedStyles } from '../../hooks/createThemedStyles';
@@ -37,23 +37,21 @@ function ActivityRow({
       accessible
       role="img"
       aria-label={`${label} this week: ${dayNames.join(', ') || 'not yet'}`}
-      gap="xs"
+      isWrapping
+      gap="none"
     >
-      <AppText
-        variant="caption"
-        color="textSecondary"
-        maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
-        style={styles.label}
-      >
+      <AppText variant="caption" color="textSecondary">
         {label}
       </AppText>
-      {week.map((day) => (
-        <View key={day.date} style={styles.cell}>
-          <View style={[styles.mark, day[activity] && styles[activity]]}>
-            {day[activity] && <Icon name={icon} size="small" color={foreground} />}
+      <Row gap="xs" style={styles.days}>
+        {week.map((day) => (
+          <View key={day.date} style={styles.cell}>
+            <View style={[styles.mark, day[activity] && styles[activity]]}>
+              {day[activity] && <Icon name={icon} size="small" color={foreground} />}
+            </View>
           </View>
-        </View>
-      ))}
+        ))}
+      </Row>
     </Row>
   );
 }
@@ -69,8 +67,7 @@ export function WeekCard({
   return (
     <Card>
       <CardLabel>This week</CardLabel>
-      <Row aria-hidden gap="xs">
-        <View style={styles.label} />
+      <Row aria-hidden gap="xs" style={styles.days}>
         {week.map(({ date }) => (
           <View key={date} style={[styles.cell, date === currentDate && styles.currentDay]}>
             <AppText
@@ -90,7 +87,8 @@ export function WeekCard({
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  label: { width: 2 * SPACING.xxl },
+  // A label that large text makes too wide pushes its days onto the next line, in the same columns.
+  days: { width: '78%', marginLeft: 'auto' },
   cell: { flex: 1, alignItems: 'center' },
   currentDay: { borderRadius: RADIUS.full, backgroundColor: colors.primaryContainer },
   mark: {

@@ -19,7 +19,7 @@ export function WordOccurrencesScreen({ route }: ScreenProps<'WordOccurrences'>)
   const entry = useLexiconEntry(strongId).data;
   const occurrencesQuery = useWordOccurrences(strongId);
   return (
-    <Screen header={<ScreenHeader title={entry?.translit ?? 'Verses'} />}>
+    <Screen header={<ScreenHeader title="Every verse" />}>
       <QueryView query={occurrencesQuery}>
         {(occurrences) => (
           <ScreenList
@@ -29,7 +29,8 @@ export function WordOccurrencesScreen({ route }: ScreenProps<'WordOccurrences'>)
             ListHeaderComponent={
               entry && (
                 <AppText variant="caption" color="textSecondary">
-                  {joinCaption(`“${entry.gloss}”`, `${formatCount(entry.verseCount, 'verse')} in the KJV`)}
+                  <AppText variant="lesson">{entry.translit}</AppText>
+                  {` · ${entry.gloss} · ${formatCount(entry.verseCount, 'verse')} in the KJV`}
                 </AppText>
               )
             }

@@ -47,13 +47,7 @@ function TestamentGrid({
         {testamentBooks.map(({ book, shade }) => (
           <View key={book.number} style={styles.cell}>
             <View style={[styles.tile, styles[shade]]}>
-              <AppText
-                variant="tab"
-                color={TEXT_COLORS[shade]}
-                numberOfLines={1}
-                adjustsFontSizeToFit
-                allowFontScaling={false}
-              >
+              <AppText variant="tab" color={TEXT_COLORS[shade]}>
                 {book.shortName.replace(' ', '')}
               </AppText>
             </View>
@@ -91,9 +85,9 @@ export function BookMap({ books }: { books: BookVisits }): ReactElement {
 
 const useStyles = createThemedStyles((colors) => ({
   map: { marginVertical: 'auto' },
-  // Rounded down, since six exact sixths can exceed the row and wrap.
+  // Rounded down, since six exact sixths can exceed the row and wrap. Large text widens a cell.
   cell: {
-    width: `${Math.floor(1000 / COLUMN_COUNT) / 10}%`,
+    minWidth: `${Math.floor(1000 / COLUMN_COUNT) / 10}%`,
     paddingHorizontal: SIZES.border,
     paddingVertical: SPACING.xs / 2,
   },
