@@ -16,15 +16,19 @@ export function useTrashedItems(): UseQueryResult<TrashedItem[]> {
   return useQuery({ queryKey: ['trash'], meta: { reads: RESOURCES }, queryFn: () => repository.listItems() });
 }
 
-export function useRestoreItem(): UseMutationResult<void, Error, TrashKey> {
+export function useRestoreItem(onRestored?: () => void): UseMutationResult<void, Error, TrashKey> {
   const repository = useRepository(createTrashRepository);
-  return useMutation({ mutationFn: (item) => repository.restoreItem(item), meta: MUTATION_META });
+  return useMutation({
+    mutationFn: (item) => repository.restoreItem(item),
+    meta: MUTATION_META,
+    onSuccess: onRestored,
+  });
 }
 
-/** Moves a note or prayer to the trash, and offers Undo. */
-export function useTrashItem(): UseMutationResult<void, Error, TrashKey> {
+/** Moves a note or prayer to the trash, and offers Undo. `onRestored` runs even after the caller unmounts. */
+export function useTrashItem(onRestored?: () => void): UseMutationResult<void, Error, TrashKey> {
   const repository = useRepository(createTrashRepository);
-  const { mutate: restoreItem } = useRestoreItem();
+  const { mutate: restoreItem } = useRestoreItem(onRestored);
   return useMutation({
     mutationFn: (item) => repository.trashItem(item),
     meta: MUTATION_META,

@@ -2,6 +2,8 @@ import { useRef, useState, type ReactElement } from 'react';
 import type { TextInput } from 'react-native';
 
 import { DraftGuard } from '../../../components/DraftGuard';
+import { BodyField } from '../../../components/editor/BodyField';
+import { useBodyInput } from '../../../components/editor/useBodyInput';
 import { IconButton } from '../../../components/IconButton';
 import { Screen } from '../../../components/Screen';
 import { ScrollContent } from '../../../components/ScrollContent';
@@ -13,7 +15,6 @@ import { useDuplicateCheck } from '../../../hooks/useDuplicateCheck';
 import type { NoteEditor } from '../../../hooks/useNoteEditor';
 import type { Passage } from '../../../models/BibleVerse';
 import type { VerseRef } from '../../../models/VerseRef';
-import { BodyField } from './BodyField';
 import { DuplicateWarning } from './DuplicateWarning';
 import { EditorToolbar } from './EditorToolbar';
 import { LessonField } from './LessonField';
@@ -21,7 +22,6 @@ import { NoteEditorHeader } from './NoteEditorHeader';
 import { NoteHeading } from './NoteHeading';
 import { PasteButton } from './PasteButton';
 import { ReaderSplitView } from './ReaderSplitView';
-import { useBodyInput } from './useBodyInput';
 import { useEditorReader } from './useEditorReader';
 import { useInsertedPassage } from './useInsertedPassage';
 import { VersePreview } from './VersePreview';
@@ -95,7 +95,12 @@ export function TypedNoteEditor({ editor }: { editor: NoteEditor }): ReactElemen
             onFocusTitle={bodyInput.releaseCaret}
             onSubmitTitle={() => bodyInput.startTyping()}
           />
-          <BodyField input={bodyInput} onOpenReference={reader.openReader} />
+          <BodyField
+            label="Note"
+            placeholder="Write what you hear…"
+            input={bodyInput}
+            onOpenReference={reader.openReader}
+          />
           <LessonField
             ref={lessonInputRef}
             value={content.lessonText}

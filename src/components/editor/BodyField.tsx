@@ -1,31 +1,32 @@
 import type { ReactElement } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 
-import { AppText } from '../../../components/AppText';
-import { AppTextInput } from '../../../components/AppTextInput';
-import { BodyText } from '../../../components/BodyText';
-import { SIZES } from '../../../constants/dimensions';
-import type { VerseRef } from '../../../models/VerseRef';
+import { AppText } from '../AppText';
+import { AppTextInput } from '../AppTextInput';
+import { BodyText } from '../BodyText';
+import { SIZES } from '../../constants/dimensions';
+import type { VerseRef } from '../../models/VerseRef';
 import type { BodyInput } from './useBodyInput';
 
-const PLACEHOLDER = 'Write what you hear…';
 const MIN_HEIGHT = 160;
 
 interface BodyFieldProps {
+  label: string;
+  placeholder: string;
   input: BodyInput;
   onOpenReference(refs: VerseRef[]): void;
 }
 
 /** A plain input while typing, since spans in an input take no taps, and text with links otherwise. */
-export function BodyField({ input, onOpenReference }: BodyFieldProps): ReactElement {
+export function BodyField({ label, placeholder, input, onOpenReference }: BodyFieldProps): ReactElement {
   const { text } = input.state;
   if (input.isTyping) {
     return (
       <AppTextInput
         {...input.inputProps}
-        label="Note"
+        label={label}
         variant="note"
-        placeholder={PLACEHOLDER}
+        placeholder={placeholder}
         autoFocus
         multiline
         scrollEnabled={false}
@@ -46,7 +47,7 @@ export function BodyField({ input, onOpenReference }: BodyFieldProps): ReactElem
       >
         {text === '' && (
           <AppText variant="note" color="textSecondary">
-            {PLACEHOLDER}
+            {placeholder}
           </AppText>
         )}
       </Pressable>

@@ -1,8 +1,8 @@
 import { useEffect, useRef, useState } from 'react';
 import { Keyboard, type TextInputProps } from 'react-native';
 
-import { findPastedText } from '../../../domain/duplicates/findPastedText';
-import { continueBullet, type TextState } from '../../../domain/editor/textEdits';
+import { findPastedText } from '../../domain/duplicates/findPastedText';
+import { continueBullet, type TextState } from '../../domain/editor/textEdits';
 
 type Selection = { start: number; end: number };
 
@@ -25,7 +25,7 @@ interface BodyInputOptions {
   text: string;
   isInitiallyTyping: boolean;
   onChangeText(text: string): void;
-  onPaste(paste: { pastedText: string; body: string }): void;
+  onPaste?(paste: { pastedText: string; body: string }): void;
 }
 
 /** Tracks the caret of a multi-line input, continues bullets on Return, and applies toolbar edits. */
@@ -74,7 +74,7 @@ export function useBodyInput({
     setRequestedSelection(undefined);
     onChangeText(nextText);
     const pastedText = findPastedText(text, nextText);
-    if (pastedText !== null) onPaste({ pastedText, body: nextText });
+    if (pastedText !== null) onPaste?.({ pastedText, body: nextText });
   }
 
   return {
@@ -88,7 +88,7 @@ export function useBodyInput({
       const textToCaret = text.slice(0, Math.min(selection.start, state.caretIndex)) + pastedText;
       const nextState = { text: textToCaret + text.slice(state.caretIndex), caretIndex: textToCaret.length };
       applyState(nextState);
-      onPaste({ pastedText, body: nextState.text });
+      onPaste?.({ pastedText, body: nextState.text });
     },
     inputProps: {
       value: text,
