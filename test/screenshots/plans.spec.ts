@@ -1,8 +1,13 @@
-import { test } from '@playwright/test';
+import { expect, test, type Page } from '@playwright/test';
 
 import { launchApp, pressButton } from '../e2e/launchApp';
 import { startPlan } from '../e2e/startPlan';
 import { captureScreen } from './captureScreen';
+
+/** Bypasses the query cache, so the screens show the change only on their next fetch. */
+async function runSql(page: Page, sql: string): Promise<void> {
+  await page.evaluate((statement) => window.sheafDev.journalDatabase.run(statement), sql);
+}
 
 test.beforeEach(async ({ page }) => {
   await launchApp(page);
@@ -39,4 +44,20 @@ test('yearly plan', async ({ page }) => {
   await captureScreen(page, 'plans-up-to-date');
   await pressButton(page, 'Back');
   await captureScreen(page, 'plans-list');
+});
+
+test('finished plan', async ({ page }) => {
+  await startPlan(page, 'First 30 days', '2026-12-13');
+  await runSql(page, `UPDATE plan_days SET read_at = date || 'T12:00:00.000Z' WHERE day_index > 0`);
+  await page.getByRole('checkbox', { name: 'Day 1 read' }).click();
+  await expect(page.getByText('You’ve followed the whole story')).toBeVisible();
+  await captureScreen(page, 'plans-finished');
+});
+
+test('deleted plan', async ({ page }) => {
+  await startPlan(page, 'First 30 days', '2027-01-11');
+  await runSql(page, 'DELETE FROM plans');
+  await pressButton(page, 'Read now');
+  await expect(page.getByText('This plan has ended')).toBeVisible();
+  await captureScreen(page, 'plans-ended');
 });

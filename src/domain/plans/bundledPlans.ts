@@ -27,7 +27,7 @@ export const BUNDLED_PLANS: Record<BundledPlanKind, BundledPlan> = {
   yearly: {
     title: 'Bible in a year',
     description:
-      'Every chapter from Genesis to Revelation, shared out so that each day is about the same length.',
+      'Every chapter from Genesis to Revelation, divided so that each day is about the same length.',
     dayCount: YEARLY_CHAPTER_COUNTS.length,
     minutesPerDay: 12,
   },

@@ -19,5 +19,5 @@ export function formatPlanStatus(
   const dayIndex = countDaysBetween(startDate, currentDate);
   if (readDayCount === dayCount) return 'Finished';
   if (dayIndex < 0) return `Starts ${formatRecentDate(startDate, currentDate, 'weekday')}`;
-  return dayIndex < dayCount ? `Today is day ${dayIndex + 1}` : 'Carry on at your own pace';
+  return dayIndex < dayCount ? `Today is day ${dayIndex + 1}` : 'Continue at your own pace';
 }

@@ -5,6 +5,7 @@ import { FloatingButton } from '../../components/FloatingButton';
 import { Notice } from '../../components/Notice';
 import { PlanDayRow } from '../../components/plans/PlanDayRow';
 import { ScreenList } from '../../components/ScreenList';
+import { SectionLabel } from '../../components/SectionLabel';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { Stack } from '../../components/Stack';
 import { findDayGuide } from '../../domain/plans/bundledPlans';
@@ -27,7 +28,8 @@ export function PlanDayList({ plan, currentDate }: { plan: Plan; currentDate: Ca
   );
   // Indexes, not items: the list reports them after a delay, by which time a marked row may be gone.
   const [visibleIndexes, setVisibleIndexes] = useState<(number | null)[] | null>(null);
-  const days = filter === 'all' ? plan.days : unreadDays;
+  const isFinished = plan.days.every((day) => day.readAt !== null);
+  const days = filter === 'all' || isFinished ? plan.days : unreadDays;
   const todayIndex = days.findIndex((day) => day.date === currentDate);
   const canJumpToToday = todayIndex >= 0 && visibleIndexes?.includes(todayIndex) === false;
 
@@ -44,18 +46,22 @@ export function PlanDayList({ plan, currentDate }: { plan: Plan; currentDate: Ca
         ListHeaderComponent={
           <Stack>
             <CurrentReadingCard plan={plan} currentDate={currentDate} />
-            <SegmentedControl<DayFilter>
-              label="Days to show"
-              options={[
-                {
-                  value: 'unread',
-                  label: unreadDays.length > 0 ? `Still to read (${unreadDays.length})` : 'Still to read',
-                },
-                { value: 'all', label: 'All days' },
-              ]}
-              value={filter}
-              onChange={setFilter}
-            />
+            {isFinished ? (
+              <SectionLabel>All days</SectionLabel>
+            ) : (
+              <SegmentedControl<DayFilter>
+                label="Days to show"
+                options={[
+                  {
+                    value: 'unread',
+                    label: unreadDays.length > 0 ? `Still to read (${unreadDays.length})` : 'Still to read',
+                  },
+                  { value: 'all', label: 'All days' },
+                ]}
+                value={filter}
+                onChange={setFilter}
+              />
+            )}
           </Stack>
         }
         ListEmptyComponent={

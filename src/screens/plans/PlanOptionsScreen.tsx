@@ -5,6 +5,7 @@ import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
 import { ConfirmSheet } from '../../components/modals/ConfirmSheet';
 import { PlanOptionsCard } from '../../components/plans/PlanOptionsCard';
+import { StartDateRow } from '../../components/plans/StartDateRow';
 import { QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
@@ -18,7 +19,6 @@ import type { CalendarDate } from '../../models/dates';
 import type { BundledPlanKind, Plan } from '../../models/Plan';
 import type { ScreenProps } from '../../models/routes/RootStackParams';
 import { showSnackbar } from '../../stores/snackbarStore';
-import { StartDateRow } from '../../components/plans/StartDateRow';
 
 function PlanDateOptions({ kind, plan }: { kind: BundledPlanKind; plan: Plan }): ReactElement {
   const currentDate = useCurrentDate();
@@ -83,7 +83,7 @@ export function PlanOptionsScreen({ route }: ScreenProps<'PlanOptions'>): ReactE
       {isConfirming && (
         <ConfirmSheet
           title="End this plan?"
-          message="Its read days and its reminder are cleared, and you can start it afresh. Your notes and highlights stay."
+          message="Its read days and its reminder are cleared, and you can start it over. Your notes and highlights stay."
           confirmLabel="End plan"
           isDestructive
           onConfirm={() => deletePlan.mutate(kind, { onSuccess: () => navigation.goBack() })}

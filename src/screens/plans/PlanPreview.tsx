@@ -6,6 +6,7 @@ import { Card } from '../../components/Card';
 import { CardLabel } from '../../components/CardLabel';
 import { ListGroup } from '../../components/ListGroup';
 import { PlanDayRow } from '../../components/plans/PlanDayRow';
+import { StartDateRow } from '../../components/plans/StartDateRow';
 import { Screen, ScreenFooter } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { ScreenList } from '../../components/ScreenList';
@@ -17,7 +18,6 @@ import { useOpenReader } from '../../hooks/useOpenReader';
 import { useSetPlanStartDate } from '../../hooks/usePlans';
 import type { CalendarDate } from '../../models/dates';
 import type { BundledPlanKind } from '../../models/Plan';
-import { StartDateRow } from '../../components/plans/StartDateRow';
 
 /** A plan that has not been started. */
 export function PlanPreview({

@@ -7,6 +7,7 @@ import { createPlanRepository } from '../../database/plans/createPlanRepository'
 import type { RepositoryContext } from '../../database/RepositoryContext';
 
 const YEARLY_DETAIL = { name: 'PlanDetail', params: { planId: 'yearly' } } as const;
+const STARTER_DETAIL = { name: 'PlanDetail', params: { planId: 'starter' } } as const;
 const STARTER_OPTIONS = { name: 'PlanOptions', params: { kind: 'starter' } } as const;
 
 const findDayCheckbox = (dayNumber: number) =>
@@ -15,6 +16,12 @@ const findDayCheckbox = (dayNumber: number) =>
 async function startPlans(context: RepositoryContext): Promise<void> {
   await createPlanRepository(context).setStartDate('yearly', '2027-01-08');
   await createPlanRepository(context).setStartDate('starter', '2027-01-08');
+}
+
+async function readStarterDaysFrom(context: RepositoryContext, firstDayIndex: number): Promise<void> {
+  await startPlans(context);
+  for (let dayIndex = firstDayIndex; dayIndex < 30; dayIndex += 1)
+    await createPlanRepository(context).setDayRead('starter', dayIndex, true);
 }
 
 describe('plan page', () => {
@@ -51,24 +58,35 @@ describe('plan page', () => {
     expect(await findDayCheckbox(1)).not.toBeChecked();
   });
 
-  it('congratulates on a finished plan', async () => {
-    await renderScreen(
-      { name: 'PlanDetail', params: { planId: 'starter' } },
-      {
-        async seed(context) {
-          await startPlans(context);
-          for (let index = 0; index < 30; index += 1)
-            await createPlanRepository(context).setDayRead('starter', index, true);
-        },
+  it('explains a credited day instead of unmarking it', async () => {
+    await renderScreen(YEARLY_DETAIL, {
+      async seed(context) {
+        await createPlanRepository(context).setStartDate('yearly', '2027-01-11');
+        await context.database.run('UPDATE plan_days SET read_at = ?, is_credited = 1 WHERE day_index = 0', [
+          context.clock.getNow().toISOString(),
+        ]);
       },
-    );
+    });
+    fireEvent.press(await findDayCheckbox(1));
+    expect(await screen.findByText('This day counts because you read it in another plan.')).toBeOnTheScreen();
+    expect(await findDayCheckbox(1)).toBeChecked();
+  });
+
+  it('congratulates on a finished plan', async () => {
+    await renderScreen(STARTER_DETAIL, { seed: (context) => readStarterDaysFrom(context, 0) });
     expect(await screen.findByText('You’ve followed the whole story')).toBeOnTheScreen();
+  });
+
+  it('lists every day once the last unread one is marked', async () => {
+    await renderScreen(STARTER_DETAIL, { seed: (context) => readStarterDaysFrom(context, 1) });
+    fireEvent.press(await findDayCheckbox(1));
+    expect(await findDayCheckbox(2)).toBeChecked();
   });
 });
 
 describe('reading a day', () => {
   it('marks the day at the end of its last passage', async () => {
-    await renderScreen({ name: 'PlanDetail', params: { planId: 'starter' } }, { seed: startPlans });
+    await renderScreen(STARTER_DETAIL, { seed: startPlans });
     await pressControl('Read now');
     await pressControl('Continue to Genesis 15:1–6');
     await pressControl('Mark as read');

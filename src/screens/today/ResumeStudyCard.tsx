@@ -18,7 +18,7 @@ export function ResumeStudyCard({ session }: { session: StudySession }): ReactEl
       <ListRow
         icon="play"
         tone="solid"
-        title={STATE_TITLES[session.state] ?? 'Carry on with your study'}
+        title={STATE_TITLES[session.state] ?? 'Continue your study'}
         subtitle={formatReferences(session.passages)}
         onPress={() => navigation.navigate('StudySession')}
       />
