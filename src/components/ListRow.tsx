@@ -34,9 +34,10 @@ export function ListRow({
   selectionRole = 'radio',
   titleLineCount = 3,
   trailing,
-  hasChevron = onPress !== undefined && isSelected === undefined && !trailing,
+  hasChevron,
   isDisabled,
 }: ListRowProps): ReactElement {
+  const isChevronVisible = hasChevron ?? (onPress !== undefined && isSelected === undefined && !trailing);
   const content = (
     <>
       {icon && <IconTile icon={icon} tone={tone} />}
@@ -56,7 +57,7 @@ export function ListRow({
       </Stack>
       {isSelected && <Icon name={selectionRole === 'radio' ? 'check' : 'check-circle'} color="primary" />}
       {isSelected === false && selectionRole === 'checkbox' && <Icon name="circle" color="outline" />}
-      {hasChevron && <Icon name="chevron-right" />}
+      {isChevronVisible && <Icon name="chevron-right" />}
     </>
   );
 

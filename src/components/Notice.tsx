@@ -17,17 +17,11 @@ interface NoticeProps {
 }
 
 /** A message in the flow of a screen: offline, permission denied, a failed write. */
-export function Notice({
-  message,
-  title,
-  tone = 'primary',
-  icon = tone === 'error' ? 'alert-circle' : 'info',
-  actions = [],
-}: NoticeProps): ReactElement {
+export function Notice({ message, title, tone = 'primary', icon, actions = [] }: NoticeProps): ReactElement {
   return (
     <Card tone={tone} style={[styles.card, actions.length > 0 && styles.cardWithActions]}>
       <Row accessible role={tone === 'error' ? 'alert' : 'status'} gap="md" style={styles.row}>
-        <Icon name={icon} color={tone} />
+        <Icon name={icon ?? (tone === 'error' ? 'alert-circle' : 'info')} color={tone} />
         <Stack gap="none" isFlexible>
           {title !== undefined && <AppText variant="captionStrong">{title}</AppText>}
           <AppText variant="caption">{message}</AppText>

@@ -37,6 +37,7 @@ export function ScreenList<Item>({
         ItemSeparatorComponent={ItemGap}
         ListHeaderComponentStyle={styles.header}
         keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="interactive"
         // The default anchors the first visible row, which would hide a row inserted at the top.
         maintainVisibleContentPosition={{ disabled: true }}
         onEndReachedThreshold={1}

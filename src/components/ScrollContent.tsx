@@ -24,6 +24,7 @@ export function ScrollContent({
     <KeyboardAwareScrollView
       bottomOffset={footerHeight + SPACING.xl}
       keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="interactive"
       contentContainerStyle={[styles.content, { paddingBottom }, contentStyle]}
     >
       {children}

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Switch } from 'react-native';
+import { StyleSheet, Switch } from 'react-native';
 
 import { useAppTheme } from '../hooks/useAppTheme';
 import { ListRow, type ListRowProps } from './ListRow';
@@ -16,14 +16,19 @@ export function SwitchRow({ isOn, onChange, isDisabled, ...rowProps }: SwitchRow
       {...rowProps}
       trailing={
         <Switch
-          aria-label={rowProps.title}
+          // The native Switch does not map aria-label.
+          accessibilityLabel={rowProps.title}
           value={isOn}
           onValueChange={onChange}
           disabled={isDisabled}
           trackColor={{ false: colors.outline, true: colors.primary }}
           thumbColor={colors.onHeader}
+          style={styles.switch}
         />
       }
     />
   );
 }
+
+// On iOS the default is alignSelf: 'flex-start', the top of the row.
+const styles = StyleSheet.create({ switch: { alignSelf: 'center' } });

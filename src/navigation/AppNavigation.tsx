@@ -1,11 +1,27 @@
 import { PortalProvider } from '@gorhom/portal';
 import { DarkTheme, DefaultTheme, NavigationContainer, type InitialState } from '@react-navigation/native';
-import { useState, type ReactElement } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { SnackbarHost } from '../components/SnackbarHost';
 import { useAppTheme } from '../hooks/useAppTheme';
+import { useIsBelowModalSheet } from '../stores/sheetStore';
 import { BackgroundTasks } from './BackgroundTasks';
 import { RootNavigator } from './RootNavigator';
+
+/** Android has no `aria-modal`, so TalkBack would otherwise reach the screen behind a modal sheet. */
+function ScreenLayer({ children }: { children: ReactNode }): ReactElement {
+  const isCovered = useIsBelowModalSheet();
+  return (
+    <View
+      collapsable={false}
+      importantForAccessibility={isCovered ? 'no-hide-descendants' : 'auto'}
+      style={styles.layer}
+    >
+      {children}
+    </View>
+  );
+}
 
 export function AppNavigation({ initialState }: { initialState?: InitialState }): ReactElement {
   const { colors, colorScheme } = useAppTheme();
@@ -19,10 +35,14 @@ export function AppNavigation({ initialState }: { initialState?: InitialState })
       onReady={() => setIsReady(true)}
     >
       <PortalProvider>
-        <RootNavigator />
+        <ScreenLayer>
+          <RootNavigator />
+        </ScreenLayer>
       </PortalProvider>
       <SnackbarHost />
       {isReady && <BackgroundTasks />}
     </NavigationContainer>
   );
 }
+
+const styles = StyleSheet.create({ layer: { flex: 1 } });

@@ -1,6 +1,6 @@
-import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import { useLayoutEffect, type ReactElement, type ReactNode } from 'react';
-import { Keyboard, Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
+import BottomSheet from '@gorhom/bottom-sheet';
+import type { ReactElement, ReactNode } from 'react';
+import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -11,8 +11,9 @@ import { useBackButton } from '../../hooks/useBackButton';
 import { AppText } from '../AppText';
 import { IconButton } from '../IconButton';
 import { Row, Stack } from '../Stack';
+import { SheetScrollView } from './SheetScrollView';
 
-export interface SheetFrameProps {
+export interface SheetProps {
   title: string;
   subtitle?: string;
   onClose(): void;
@@ -26,8 +27,14 @@ export interface SheetFrameProps {
   onHeightChange?(height: number): void;
 }
 
+interface SheetFrameProps extends SheetProps {
+  /** True below another, modal sheet. */
+  isCovered: boolean;
+}
+
 const HANDLE_HEIGHT = 20;
 const HANDLE_WIDTH = 36;
+const PAN_ACTIVATION_OFFSETS: [number, number] = [-SPACING.sm, SPACING.sm];
 
 function SheetHandle(): ReactElement {
   const styles = useStyles();
@@ -38,84 +45,84 @@ function SheetHandle(): ReactElement {
   );
 }
 
+function SheetTitle({ title, subtitle, onClose }: Omit<SheetProps, 'children'>): ReactElement {
+  const styles = useStyles();
+  return (
+    <Row style={styles.titleRow}>
+      <Stack gap="none" isFlexible>
+        <AppText role="heading" variant="heading" numberOfLines={3}>
+          {title}
+        </AppText>
+        {subtitle ? (
+          <AppText variant="caption" color="textSecondary">
+            {subtitle}
+          </AppText>
+        ) : null}
+      </Stack>
+      <IconButton icon="x" label="Close" onPress={onClose} />
+    </Row>
+  );
+}
+
 export function SheetFrame({
   title,
   subtitle,
   onClose,
   children,
-  isModal = true,
+  isModal,
+  isCovered,
   isTall = false,
   scrollKey,
   onHeightChange,
 }: SheetFrameProps): ReactElement {
   const styles = useStyles();
-  const insets = useSafeAreaInsets();
-  const { width } = useWindowDimensions();
+  const { width, height } = useWindowDimensions();
+  const top = useSafeAreaInsets().top + SPACING.lg;
   const keyboardHeight = useKeyboardState((keyboard) => keyboard.height);
   const sideMargin = Math.max(0, (width - SIZES.maxContentWidth) / 2);
+  const sideOffsets = { left: sideMargin, right: sideMargin };
 
   useBackButton(onClose);
-  useLayoutEffect(() => {
-    if (isModal) Keyboard.dismiss();
-  }, [isModal]);
 
   return (
     <Animated.View
       role="dialog"
       aria-label={title}
-      aria-modal={isModal}
+      aria-modal={isModal && !isCovered}
+      importantForAccessibility={isCovered ? 'no-hide-descendants' : 'no'}
       onAccessibilityEscape={onClose}
       entering={FadeIn.duration(DURATIONS_MS.fast)}
       exiting={FadeOut.duration(DURATIONS_MS.fast)}
       style={styles.layer}
     >
       {isModal && <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={styles.scrim} />}
-      <View
-        style={[
-          styles.layer,
-          { top: insets.top + SPACING.lg, bottom: keyboardHeight, left: sideMargin, right: sideMargin },
-        ]}
-      >
+      <View style={[styles.keyboardBackground, sideOffsets, { height: keyboardHeight }]} />
+      <View style={[styles.layer, sideOffsets, { top, bottom: keyboardHeight }]}>
         <BottomSheet
           // The library's defaults make the whole sheet one "adjustable" element, which hides its content.
           accessible={false}
           accessibilityRole="none"
           accessibilityLabel={null}
           enablePanDownToClose
+          // Without an activation distance, the sheet's pan takes horizontal drags from its content.
+          activeOffsetY={PAN_ACTIVATION_OFFSETS}
           enableDynamicSizing={!isTall}
+          // After a resize the library ignores a move to position 0, so the sheet must not fill its container.
+          maxDynamicContentSize={height - top - keyboardHeight - SPACING.xs}
           snapPoints={isTall ? ['100%'] : undefined}
           onClose={onClose}
           handleComponent={SheetHandle}
           backgroundComponent={null}
           style={styles.sheet}
         >
-          <BottomSheetScrollView
+          <SheetScrollView
             key={scrollKey}
-            keyboardShouldPersistTaps="handled"
-            onContentSizeChange={(_width: number, height: number) => onHeightChange?.(height + HANDLE_HEIGHT)}
+            isKeyboardVisible={keyboardHeight > 0}
+            onContentHeightChange={(contentHeight) => onHeightChange?.(contentHeight + HANDLE_HEIGHT)}
           >
-            <Stack
-              style={[
-                styles.content,
-                { paddingBottom: SPACING.lg + (keyboardHeight > 0 ? 0 : insets.bottom) },
-              ]}
-            >
-              <Row style={styles.titleRow}>
-                <Stack gap="none" isFlexible>
-                  <AppText role="heading" variant="heading" numberOfLines={3}>
-                    {title}
-                  </AppText>
-                  {subtitle ? (
-                    <AppText variant="caption" color="textSecondary">
-                      {subtitle}
-                    </AppText>
-                  ) : null}
-                </Stack>
-                <IconButton icon="x" label="Close" onPress={onClose} />
-              </Row>
-              {children}
-            </Stack>
-          </BottomSheetScrollView>
+            <SheetTitle title={title} subtitle={subtitle} onClose={onClose} />
+            {children}
+          </SheetScrollView>
         </BottomSheet>
       </View>
     </Animated.View>
@@ -138,6 +145,6 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: RADIUS.full,
     backgroundColor: colors.border,
   },
-  content: { paddingHorizontal: SPACING.lg },
+  keyboardBackground: { position: 'absolute', bottom: 0, backgroundColor: colors.surface },
   titleRow: { marginRight: -SPACING.sm },
 }));
