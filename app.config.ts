@@ -74,6 +74,8 @@ export default function createAppConfig(): ExpoConfig {
       // Mods run in reverse order, so this one follows that of expo-notifications.
       './plugins/withoutPushEntitlement',
       './plugins/withoutAndroidBackup',
+      // An app built with Xcode 27 fails at launch without the UIScene life cycle.
+      ['expo-build-properties', { ios: { enableSceneSupport: true } }],
       [
         'expo-local-authentication',
         { faceIDPermission: 'Sheaf uses Face ID to unlock your journal and your private prayers.' },
