@@ -1,7 +1,6 @@
 import Constants from 'expo-constants';
 import { getRandomValues, randomUUID } from 'expo-crypto';
 import { Platform } from 'react-native';
-import { subtle } from 'react-native-quick-crypto';
 
 import type { AppServices } from './AppServices';
 import { systemClock } from './Clock';
@@ -15,6 +14,7 @@ import { expoConnectivity } from './expo/expoConnectivity';
 import { expoScreenPrivacy } from './expo/expoScreenPrivacy';
 import { expoSecureStorage } from './expo/expoSecureStorage';
 import { openExpoDatabases } from './expo/openExpoDatabases';
+import { quickCryptoSubtle } from './expo/quickCryptoSubtle';
 import { SystemDateTimePicker } from './expo/SystemDateTimePicker';
 import { SystemPromptTracker } from './SystemPromptTracker';
 
@@ -28,7 +28,7 @@ export function createDeviceServices(): AppServices {
       createId: () => randomUUID(),
       getRandomBytes: (count) => getRandomValues(new Uint8Array(count)),
     },
-    subtle,
+    subtle: quickCryptoSubtle,
     systemPromptTracker: promptTracker,
     authenticator: createExpoAuthenticator(promptTracker),
     notificationScheduler: createExpoNotificationScheduler(promptTracker, systemClock),

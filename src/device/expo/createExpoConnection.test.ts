@@ -7,3 +7,7 @@ test('prefixes named parameters with a colon', () => {
 test('passes positional parameters unchanged', () => {
   expect(toBindParams(['a', 1])).toEqual(['a', 1]);
 });
+
+test('replaces NUL in text', () => {
+  expect(toBindParams({ body: 'before\0after' })).toEqual({ ':body': 'before\uFFFDafter' });
+});

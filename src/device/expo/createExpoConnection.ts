@@ -1,11 +1,16 @@
 import type { SQLiteBindParams, SQLiteDatabase } from 'expo-sqlite';
 
-import type { SqlConnection, SqlParams } from '../SqlDatabase';
+import type { SqlConnection, SqlParams, SqlValue } from '../SqlDatabase';
+
+/** On iOS, expo-sqlite binds text as a C string, so a NUL would discard the rest of it. */
+function toBindValue(value: SqlValue): SqlValue {
+  return typeof value === 'string' ? value.replaceAll('\0', '\uFFFD') : value;
+}
 
 /** expo-sqlite looks a named parameter up by its full name, prefix included. */
 export function toBindParams(params: SqlParams = []): SQLiteBindParams {
-  if (Array.isArray(params)) return params;
-  return Object.fromEntries(Object.entries(params).map(([name, value]) => [`:${name}`, value]));
+  if (Array.isArray(params)) return params.map(toBindValue);
+  return Object.fromEntries(Object.entries(params).map(([name, value]) => [`:${name}`, toBindValue(value)]));
 }
 
 export function createExpoConnection(database: SQLiteDatabase): SqlConnection {
