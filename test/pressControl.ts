@@ -1,6 +1,6 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEventAsync, screen } from '@testing-library/react-native';
 
-/** Waits for the control, and presses it. */
+/** Waits for the control, presses it, and renders the updates that follow without a timer. */
 export async function pressControl(name: string | RegExp, role = 'button'): Promise<void> {
-  fireEvent.press(await screen.findByRole(role, { name, disabled: false }));
+  await fireEventAsync.press(await screen.findByRole(role, { name, disabled: false }));
 }

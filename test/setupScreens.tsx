@@ -1,10 +1,11 @@
 import 'react-native-gesture-handler/jestSetup';
 
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { notifyManager, timeoutManager } from '@tanstack/react-query';
-import { act, configure } from '@testing-library/react-native';
+import { notifyManager } from '@tanstack/react-query';
+import { act, cleanupAsync, configure } from '@testing-library/react-native/pure';
 
 import { resetStores } from './resetStores';
+import { trackTimeouts } from './trackTimeouts';
 
 // Each library's own mock of its native module.
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
@@ -40,15 +41,17 @@ configure({ asyncUtilTimeout: 20_000 });
 
 notifyManager.setNotifyFunction((notify) => act(notify));
 
-// The cache's garbage-collection timers must not keep Jest's process alive.
-timeoutManager.setTimeoutProvider({
-  setTimeout: (callback, delayMs) => setTimeout(callback, delayMs).unref(),
-  clearTimeout: (timer) => clearTimeout(timer as NodeJS.Timeout),
-  setInterval: (callback, delayMs) => setInterval(callback, delayMs).unref(),
-  clearInterval: (timer) => clearInterval(timer as NodeJS.Timeout),
-});
-
 beforeEach(async () => {
   await AsyncStorage.clear();
   resetStores();
+});
+
+const cancelTimeouts = trackTimeouts();
+
+// The library's own hook yields to the event loop before it unmounts, so pending timers would render outside
+// act(). This hook precedes it, since the `pure` entry registers none.
+afterEach(async () => {
+  await cleanupAsync();
+  // A draft's retry and the query cache's garbage collection outlive the tree, and would keep Jest running.
+  cancelTimeouts();
 });
