@@ -1,5 +1,13 @@
-import { BOOKS } from '../../data/books';
 import type { Migration } from './Migration';
+
+// A copy of the names in data/books, since a released migration must not change when that data does.
+const BOOK_NAMES = `Genesis, Exodus, Leviticus, Numbers, Deuteronomy, Joshua, Judges, Ruth, 1 Samuel,
+  2 Samuel, 1 Kings, 2 Kings, 1 Chronicles, 2 Chronicles, Ezra, Nehemiah, Esther, Job, Psalms, Proverbs,
+  Ecclesiastes, Song of Solomon, Isaiah, Jeremiah, Lamentations, Ezekiel, Daniel, Hosea, Joel, Amos,
+  Obadiah, Jonah, Micah, Nahum, Habakkuk, Zephaniah, Haggai, Zechariah, Malachi, Matthew, Mark, Luke,
+  John, Acts, Romans, 1 Corinthians, 2 Corinthians, Galatians, Ephesians, Philippians, Colossians,
+  1 Thessalonians, 2 Thessalonians, 1 Timothy, 2 Timothy, Titus, Philemon, Hebrews, James, 1 Peter,
+  2 Peter, 1 John, 2 John, 3 John, Jude, Revelation`.split(/,\s+/);
 
 const TEXT_COLUMNS = ['title', 'themes', 'details', 'lesson', 'answer', 'body'];
 
@@ -58,7 +66,7 @@ export const searchMigration: Migration = {
   name: 'search',
   sql: `
     CREATE VIEW search_book_names (book, name) AS
-      SELECT key + 1, value FROM json_each('${JSON.stringify(BOOKS.map(({ name }) => name))}');
+      SELECT key + 1, value FROM json_each('${JSON.stringify(BOOK_NAMES)}');
 
     -- The text is in a table of its own, so that filtering and sorting read only narrow rows.
     CREATE TABLE search_documents (
