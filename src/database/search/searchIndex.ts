@@ -1,7 +1,6 @@
 import type { SqlExecutor } from '../../device/SqlDatabase';
 
 const INDEX_TABLES = ['search_stems', 'search_words'];
-const DOCUMENT_KINDS = ['note', 'prayer', 'reflection', 'series'];
 
 async function runIndexCommand(transaction: SqlExecutor, command: string, value = 'NULL'): Promise<void> {
   for (const table of INDEX_TABLES) {
@@ -15,20 +14,4 @@ export async function clearSearchIndex(transaction: SqlExecutor): Promise<void> 
   await transaction.execute('DELETE FROM search_documents');
   await runIndexCommand(transaction, 'delete-all');
   await runIndexCommand(transaction, 'secure-delete', '1');
-}
-
-/** Derives the whole index from the journal's rows again. */
-export async function rebuildSearchIndex(transaction: SqlExecutor): Promise<void> {
-  await clearSearchIndex(transaction);
-  for (const kind of DOCUMENT_KINDS) {
-    await transaction.execute(`
-      INSERT INTO search_documents (kind, source_id, date, answered_date, speaker_key, is_private)
-        SELECT '${kind}', source_id, date, answered_date, speaker_key, is_private FROM search_source_${kind};
-      INSERT INTO search_texts
-        SELECT id, title, themes, details, lesson, answer, body
-        FROM search_documents JOIN search_source_${kind} USING (source_id)
-        WHERE kind = '${kind}'
-        ORDER BY id;
-    `);
-  }
 }
