@@ -1,4 +1,5 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { DeviceEventEmitter, Platform } from 'react-native';
 
 import { seedDemoJournal } from '../../../dev/demo/seedDemoJournal';
 import { createTestServices } from '../../../test/createTestServices';
@@ -26,6 +27,12 @@ function findResult(name: RegExp): Promise<unknown> {
 
 async function waitForNoResult(name: RegExp): Promise<void> {
   await waitFor(() => expect(screen.queryByRole('button', { name })).toBeNull());
+}
+
+/** Only Android has the button, so on iOS this presses the on-screen control with the same effect. */
+async function pressBack(iosControlName: string): Promise<void> {
+  if (Platform.OS === 'ios') await pressControl(iosControlName);
+  else await act(async () => DeviceEventEmitter.emit('hardwareBackPress'));
 }
 
 describe('Search', () => {
@@ -56,6 +63,22 @@ describe('Search', () => {
     await renderSearch({ theme: 'Grace' });
     await pressControl('See all in Notes');
     expect(await findResult(/^No condemnation/)).toBeOnTheScreen();
+  });
+
+  test('returns from See all to the groups on Back', async () => {
+    await renderSearch({ theme: 'Grace' });
+    await pressControl('See all in Notes');
+    await findResult(/^No condemnation/);
+    await pressBack('All results');
+    expect(await findResult(/^See all in Notes/)).toBeOnTheScreen();
+  });
+
+  test('returns from an opened result to See all on Back', async () => {
+    await renderSearch({ theme: 'Grace' });
+    await pressControl('See all in Notes');
+    await pressControl(/^No condemnation/);
+    await pressBack('Back');
+    expect(await findResult(/^All results/)).toBeOnTheScreen();
   });
 
   test('opens a reflection', async () => {

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -10,6 +11,7 @@ import { parseReferenceField } from '../../domain/references/parseReferenceField
 import { toBibleQueryText } from '../../domain/search/parseSearchQuery';
 import { formatCount } from '../../domain/text/formatText';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useBackButton } from '../../hooks/useBackButton';
 import { useSearchGroups, useSearchKind } from '../../hooks/useJournalSearch';
 import type { JournalFilters, ResultKind } from '../../models/JournalSearch';
 import { PassageLink } from './PassageLink';
@@ -23,6 +25,11 @@ interface SearchResultsProps {
 
 type PagedKind = Exclude<ResultKind, 'verse'>;
 
+function BackInterceptor({ onBack }: { onBack(): void }): null {
+  useBackButton(onBack);
+  return null;
+}
+
 function KindResults({
   text,
   filters,
@@ -30,17 +37,22 @@ function KindResults({
   onBack,
 }: Omit<SearchResultsProps, 'onAsk'> & { kind: PagedKind; onBack(): void }): ReactElement {
   const groupQuery = useSearchKind(text, filters, kind);
+  // This screen stays mounted under an opened result, whose Back must navigate.
+  const isFocused = useIsFocused();
   const header = (
     <Row>
       <Button label="All results" icon="chevron-left" variant="link" size="small" onPress={onBack} />
     </Row>
   );
   return (
-    <QueryView query={groupQuery}>
-      {(group) => (
-        <ResultList text={text} items={[group, ...group.results]} header={header} pagedQuery={groupQuery} />
-      )}
-    </QueryView>
+    <>
+      {isFocused && <BackInterceptor onBack={onBack} />}
+      <QueryView query={groupQuery}>
+        {(group) => (
+          <ResultList text={text} items={[group, ...group.results]} header={header} pagedQuery={groupQuery} />
+        )}
+      </QueryView>
+    </>
   );
 }
 
