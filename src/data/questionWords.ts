@@ -11,7 +11,7 @@ export const STOP_WORDS = createWordSet(
    okay on one or other our out over please really regarding shall she should since so some someone something
    such than that the their them then there these they thing things this those through to too until up upon
    us very was wasn't we we've were what when where whether which while who whom whose why will with would
-   you your
+   you your cant didnt doesnt dont havent im isnt ive stuff thats wasnt whats whens wheres whos
    book chapter deal entries entry feel feeling felt find handle handling happen happened happens hear heard
    help helps journal learn learned learning learnt lesson lessons mention mentioned message messages note
    noted notes passage preach preached preaching recently remember said say says sermon sermons show speak

@@ -1,5 +1,5 @@
+import { createYearRange } from '../../domain/dates/calendarPeriods';
 import { countBookVisits } from '../../domain/journey/bookVisits';
-import { getYearRange } from '../../domain/journey/reviewYears';
 import { sampleEvenly } from '../../domain/journey/sampleEvenly';
 import type { DateRange } from '../../models/dates';
 import type { AnsweredPrayer } from '../../models/Journey';
@@ -7,9 +7,10 @@ import type { LabelledCount } from '../../models/LabelledCount';
 import type { ChapterVisit, YearReview } from '../../models/YearReview';
 import { PUBLIC_PRAYER_SOURCES, readAccessiblePrayers, type PrayerSources } from '../prayers/prayerAccess';
 import type { RepositoryContext } from '../RepositoryContext';
-import { listPrayedDates, listReadingVisits, listTopThemes } from './activityQueries';
+import { listPrayedDates, listReadingVisits } from './activityQueries';
 import { getAnswerSource } from './answerQueries';
 import { LESSON_SOURCE, toLesson, type LessonRow } from './lessonQueries';
+import { listTopThemes } from './listTopThemes';
 
 const SPEAKER_COUNT = 5;
 const THEME_COUNT = 10;
@@ -86,7 +87,7 @@ export function createYearReviewRepository(context: RepositoryContext): YearRevi
   }
 
   async function readReview(sources: PrayerSources, year: number): Promise<YearReview> {
-    const range = getYearRange(year);
+    const range = createYearRange(year);
     const readingVisits = await listReadingVisits(database, range);
     const answers = await sampleRows<AnsweredPrayer>(getAnswerSource(sources), 'answeredDate', range);
     const lessons = await sampleRows<LessonRow>(LESSON_SOURCE, 'date', range);

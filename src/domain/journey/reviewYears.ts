@@ -1,12 +1,5 @@
-import type { CalendarDate, DateRange } from '../../models/dates';
-
-export function getYear(date: CalendarDate): number {
-  return Number(date.slice(0, 4));
-}
-
-export function getYearRange(year: number): DateRange {
-  return { startDate: `${year}-01-01`, endDate: `${year}-12-31` };
-}
+import type { CalendarDate } from '../../models/dates';
+import { getYear } from '../dates/calendarPeriods';
 
 /** A year's review opens on its December 1. */
 export function isReviewOpen(year: number, currentDate: CalendarDate): boolean {

@@ -26,12 +26,15 @@ const CAPITALISED_NOUNS = /^(?:Job|Acts|Numbers|Judges|Revelation)$/;
 export function findBookMention(text: string): BookMention | null {
   for (const match of text.matchAll(BOOK_PATTERN)) {
     const [phrase, cue, name = ''] = match;
+    const endIndex = match.index + phrase.length;
+    // "Daniel and the lions" names a story, so the name stays a keyword.
+    const isStory = /^ and the\b/i.test(text.slice(endIndex));
     const isBook =
       DISTINCT_NAMES.test(name) ||
       (match.index > 0 && CAPITALISED_NOUNS.test(name)) ||
-      (cue && (/of $/i.test(cue) || !COMMON_NOUNS.test(name)));
+      (cue && (/of $/i.test(cue) || !(isStory || COMMON_NOUNS.test(name))));
     const book = isBook ? findBook(name) : undefined;
-    if (book) return { book: book.number, startIndex: match.index, endIndex: match.index + phrase.length };
+    if (book) return { book: book.number, startIndex: match.index, endIndex };
   }
   return null;
 }

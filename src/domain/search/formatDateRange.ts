@@ -1,6 +1,6 @@
 import type { CalendarDate, DateRange } from '../../models/dates';
 import { formatDate, formatRecentDate } from '../dates/formatDates';
-import { getEnclosingPeriod, getYear } from './calendarPeriods';
+import { getEnclosingPeriod, getYear } from '../dates/calendarPeriods';
 
 /** `2026`, `March 2026`, `Jan 10`, `Since Jun 1, 2026` or `Jan 3 – Jan 9`. */
 export function formatDateRange({ startDate, endDate }: DateRange, currentDate: CalendarDate): string {

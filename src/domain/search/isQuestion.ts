@@ -1,8 +1,9 @@
 const QUESTION_PATTERNS = [
   /.\?$/,
-  /^(?:what|when|where|which|who|why|how|did|have|has|is|was|were|can|should|show|find|any|anything)\b\S* \S+ \S/,
+  /^(?:(?:what|when|where|who|how)s?|which|why|did|have|has|is|was|were|can|should|show|find|any|anything)\b\S* \S+ \S/,
   /\b(?:notes?|sermons?|messages?|prayers?|lessons?|reflections?) (?:on|about|from|by|for|in|where) \S/,
   /\b(?:(?:this|last|past) (?:\w+ )?(?:week|month|year|sunday)|past \d+ day|(?:in|since) (?:19|20)\d\d)/,
+  /^(?:something|stuff|that one|the one) (?:on|about) \S/,
   /answered prayers?\b/,
 ];
 

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { getEasterDate } from './calendarPeriods';
+import { getEasterDate } from '../dates/calendarPeriods';
 import { formatDateRange } from './formatDateRange';
 import { parseDateRange } from './parseDateRange';
 
@@ -16,6 +16,11 @@ test.each([
   ['this year', '2027-01-01', '2027-12-31'],
   ['What did I learn about worry last year?', '2026-01-01', '2026-12-31'],
   ['last Sunday', '2027-01-10', '2027-01-10'],
+  ['last sundays sermon', '2027-01-10', '2027-01-10'],
+  ['this past Sunday', '2027-01-10', '2027-01-10'],
+  ['last years notes', '2026-01-01', '2026-12-31'],
+  ['the last week of March', '2026-03-01', '2026-03-31'],
+  ['Christmas Eve', '2026-12-24', '2026-12-24'],
   ['last Monday', '2027-01-04', '2027-01-04'],
   ['past 30 days', '2026-12-13', MONDAY],
   ['in the last two weeks', '2026-12-29', MONDAY],
@@ -54,6 +59,14 @@ test.each([
   'this may be about hope',
   'march around Jericho',
   'the march around Jericho',
+  'march 7 times around Jericho',
+  'the same yesterday, today and forever',
+  'give us today our daily bread',
+  'the last week of Jesus',
+  'the last years of David',
+  'the first Christmas',
+  'the Easter story',
+  'before 2025',
   'John 3:16',
   'Psalm 23 may help',
   'prayers for April',
@@ -71,6 +84,15 @@ test.each([
   ['this week', '2027-01-10', '2027-01-10', '2027-01-16'],
   ['last month', '2028-03-31', '2028-02-01', '2028-02-29'],
   ['last Christmas', '2026-12-24', '2025-12-25', '2025-12-25'],
+  ['last week', '2027-01-10', '2027-01-03', '2027-01-09'],
+  ['this week', '2027-01-01', '2026-12-27', '2027-01-02'],
+  ['yesterday', '2027-01-01', '2026-12-31', '2026-12-31'],
+  ['in March', '2027-03-01', '2027-03-01', '2027-03-31'],
+  ['in March', '2027-02-28', '2026-03-01', '2026-03-31'],
+  ['Christmas', '2026-12-25', '2026-12-25', '2026-12-25'],
+  ['last Christmas', '2026-12-25', '2025-12-25', '2025-12-25'],
+  ['Easter', '2027-03-28', '2027-03-28', '2027-03-28'],
+  ['last Easter', '2027-03-28', '2026-04-05', '2026-04-05'],
   ['last Easter', '2027-03-29', '2027-03-28', '2027-03-28'],
 ])('reads %j on %s as %s to %s', (question, currentDate, startDate, endDate) => {
   expect(parseDateRange(question, currentDate)).toEqual({ startDate, endDate });
@@ -100,6 +122,13 @@ test('returns null or an ordered range of dates for arbitrary input', () => {
     { numRuns: 2000 },
   );
 });
+
+test.each(['may ', 'last ', '1 ', ' ', 'march 7 times '])(
+  'finds no date in 20,000 repetitions of %j',
+  (text) => {
+    expect(parseDateRange(`I ${text.repeat(20_000)}`, MONDAY)).toBeNull();
+  },
+);
 
 test.each([
   ['2026-01-01', '2026-12-31', '2026'],

@@ -10,6 +10,9 @@ export interface DatePhrase {
 
 const CONTEXT_LENGTH = 24;
 
+/** Scripture that holds words of time: Hebrews 13:8 and Matthew 6:11. */
+const QUOTATION = /\byesterday,? (?:and )?today,? and for ?ever\b|\bgive us today\b/gi;
+
 function getTextBefore(text: string, index: number): string {
   return text.slice(Math.max(0, index - CONTEXT_LENGTH), index).toLowerCase();
 }
@@ -58,10 +61,14 @@ function findSpan(text: string, firstPeriod: DatePhrase, currentDate: CalendarDa
 }
 
 export function findDatePhrase(text: string, currentDate: CalendarDate): DatePhrase | null {
-  const period = findPeriod(text, currentDate);
+  const unquotedText = text.replace(QUOTATION, (quotation) => '_'.repeat(quotation.length));
+  const period = findPeriod(unquotedText, currentDate);
   if (!period) return null;
+  const textBefore = getTextBefore(text, period.startIndex);
+  // "before 2025" excludes the period that it names.
+  if (/\b(?:before|after)\s+$/.test(textBefore)) return null;
   const { startDate } = period.range;
-  if (/\bsince\s+(?:the\s+)?$/.test(getTextBefore(text, period.startIndex)) && startDate <= currentDate) {
+  if (/\bsince\s+(?:the\s+)?$/.test(textBefore) && startDate <= currentDate) {
     return { ...period, range: { startDate, endDate: currentDate } };
   }
   return findSpan(text, period, currentDate) ?? period;

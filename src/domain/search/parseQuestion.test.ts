@@ -59,6 +59,7 @@ test.each([
   ['what did I learn in Daniel', 27],
   ['what did I learn about Job', 18],
   ['a job for Daniel', undefined],
+  ['sermon on jonah and the whale', undefined],
   ['prayers on job hunting', undefined],
 ])('reads the book of %j as %j', (text, expectedBook) => {
   expect(parseText(text).filters.book).toBe(expectedBook);
@@ -110,6 +111,8 @@ test.each(['worried', 'worries', 'worrying', 'anxiety'])('%s leads to the theme 
 
 test.each([
   ['what did I pray about', true],
+  ['whats okafor said about waiting', true],
+  ['something about being thankful', true],
   ['grace?', true],
   ['notes on Romans 8', true],
   ['worry last year', true],
@@ -127,6 +130,20 @@ test.each([
   ['* ( -', { phrases: [], prefix: null }],
 ])('parses the search query %j', (input, expectedQuery) => {
   expect(parseSearchQuery(input)).toEqual(expectedQuery);
+});
+
+test('no search term of arbitrary input holds full-text query syntax', () => {
+  fc.assert(
+    fc.property(fc.string({ unit: 'binary', maxLength: 400 }), (text) => {
+      const { phrases, prefix } = parseSearchQuery(text);
+      expect([...phrases, prefix].join(' ')).toMatch(/^[\p{L}\p{N}\p{M}' ]*$/u);
+    }),
+  );
+});
+
+test('reads only the start of a very long query', () => {
+  const text = `${'hope '.repeat(100_000)}zebra`;
+  expect([listKeywords(text), parseSearchQuery(text).phrases]).toEqual([['hope'], ['hope']]);
 });
 
 test('no keyword of arbitrary input holds full-text query syntax', () => {

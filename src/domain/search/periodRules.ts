@@ -10,7 +10,7 @@ import {
   getLatestWeekday,
   getYear,
   type PeriodUnit,
-} from './calendarPeriods';
+} from '../dates/calendarPeriods';
 
 export interface PeriodMatch {
   /** The pattern's capture groups, in lower case. */
@@ -39,12 +39,16 @@ const YEAR = '(?:19|20)\\d\\d';
 const MONTH = `(${MONTHS.join('|')}|jan|feb|mar|apr|jun|jul|aug|sept?|oct|nov|dec)`;
 const DAY = '(\\d{1,2})(?:st|nd|rd|th)?';
 const QUALIFIER = '(?:(this|last) )?';
+const JOURNAL_NOUN = '(?:note|sermon|prayer|message|lesson|reflection)s?';
+/** A possessive typed without its apostrophe, as in "last weeks sermon". */
+const POSSESSIVE = `(?:s(?= ${JOURNAL_NOUN}))?`;
 const YEAR_SUFFIX = `(?:,? (?:of )?(${YEAR}|last year|this year))?`;
 
 /** Months that are also verbs, given names or abbreviations need a word of time beside them. */
 const AMBIGUOUS_MONTH = /^(?:march|april|june|august|\w{3})$/;
 const MONTH_CUE_BEFORE = /\b(?:in|during|from|since|of|between|until|through|early|late|mid)\s+$/;
-const MONTH_CUE_AFTER = /^\s+(?:notes?|sermons?|prayers?|messages?|lessons?|reflections?)\b/;
+const MONTH_CUE_AFTER = new RegExp(`^\\s+${JOURNAL_NOUN}\\b`);
+const QUANTITY_AFTER = /^\s+(?:times|days|years|people|men|pigs|miles)\b/;
 
 function createRule(source: string, resolveRange: PeriodRule['resolveRange']): PeriodRule {
   return { pattern: new RegExp(`\\b${source.replaceAll(' ', '\\s+')}\\b`, 'gi'), resolveRange };
@@ -75,9 +79,10 @@ function resolveMonth({ groups, textBefore, textAfter, currentDate }: PeriodMatc
   const hasCue = MONTH_CUE_BEFORE.test(textBefore) || MONTH_CUE_AFTER.test(textAfter);
   if (AMBIGUOUS_MONTH.test(monthName) && !(qualifier || day || yearText || hasCue || isWholeText))
     return null;
-  // "Psalm 23 may help", "this may be", "from April's mother", "the march of Joshua".
+  // "Psalm 23 may help", "this may be", "march 7 times", "from April's mother".
   const isVerb =
-    monthName === 'may' && /^\s+(?:i|we|be|have|not|help|mean|seem|never|also)\b/.test(textAfter);
+    (monthName === 'may' && /^\s+(?:i|we|be|have|not|help|mean|seem|never|also)\b/.test(textAfter)) ||
+    (dayAfter !== undefined && QUANTITY_AFTER.test(textAfter));
   if (isVerb && !hasCue && !yearText) return null;
   if (/^['’]s\b/.test(textAfter) && AMBIGUOUS_MONTH.test(monthName) && !qualifier) return null;
 
@@ -91,16 +96,21 @@ function resolveMonth({ groups, textBefore, textAfter, currentDate }: PeriodMatc
 }
 
 export const PERIOD_RULES: readonly PeriodRule[] = [
-  createRule('(?:today|tonight|this (?:morning|evening))', ({ currentDate }) => createDayRange(currentDate)),
+  createRule(`(?:today|tonight|this (?:morning|evening))${POSSESSIVE}`, ({ currentDate }) =>
+    createDayRange(currentDate),
+  ),
 
-  createRule('(?:yesterday|last night)', ({ currentDate }) =>
+  createRule(`(?:yesterday|last night)${POSSESSIVE}`, ({ currentDate }) =>
     createDayRange(addCalendarDays(currentDate, -1)),
   ),
 
-  createRule('(this|last) (week|month|year)', ({ groups: [qualifier, unitName], currentDate }) => {
-    const unit = unitName as PeriodUnit;
-    return getEnclosingPeriod(addPeriods(currentDate, unit, qualifier === 'last' ? -1 : 0), unit);
-  }),
+  createRule(
+    `(this|last) (week|month|year)(?! of)${POSSESSIVE}`,
+    ({ groups: [qualifier, unitName], currentDate }) => {
+      const unit = unitName as PeriodUnit;
+      return getEnclosingPeriod(addPeriods(currentDate, unit, qualifier === 'last' ? -1 : 0), unit);
+    },
+  ),
 
   createRule(`(?:past (?:${COUNT} )?|last ${COUNT} )${UNIT}s?`, ({ groups, currentDate }) => {
     const count = parseCount(groups[0] ?? groups[1]);
@@ -115,9 +125,10 @@ export const PERIOD_RULES: readonly PeriodRule[] = [
   }),
 
   createRule(
-    `(last|this|on|since) (${WEEKDAYS.join('|')})`,
+    `(?:this (?=past))?(last|past|this|on|since) (${WEEKDAYS.join('|')})${POSSESSIVE}`,
     ({ groups: [qualifier, name = ''], currentDate }) => {
-      const latestDate = qualifier === 'last' ? addCalendarDays(currentDate, -1) : currentDate;
+      const latestDate =
+        qualifier === 'last' || qualifier === 'past' ? addCalendarDays(currentDate, -1) : currentDate;
       const startDate = getLatestWeekday(latestDate, WEEKDAYS.indexOf(name));
       return { startDate, endDate: qualifier === 'since' ? currentDate : startDate };
     },
@@ -127,17 +138,20 @@ export const PERIOD_RULES: readonly PeriodRule[] = [
   createRule(`${QUALIFIER}(?:${DAY} of )?${MONTH}(?: ${DAY}(?![:\\d]))?${YEAR_SUFFIX}`, resolveMonth),
 
   createRule(
-    `${QUALIFIER}(christmas|easter)(?: (?:day|sunday))?${YEAR_SUFFIX}`,
-    ({ groups, currentDate }) => {
-      const [qualifier, holiday, yearText] = groups;
-      const getRange = (year: number): DateRange =>
-        createDayRange(holiday === 'easter' ? getEasterDate(year) : `${year}-12-25`);
+    `${QUALIFIER}(christmas|easter)(?: (day|eve|sunday))?${YEAR_SUFFIX}`,
+    ({ groups, textBefore, textAfter, currentDate }) => {
+      if (/\bfirst\s+$/.test(textBefore) || /^\s+story\b/.test(textAfter)) return null;
+      const [qualifier, holiday, dayName, yearText] = groups;
+      const getRange = (year: number): DateRange => {
+        const date = holiday === 'easter' ? getEasterDate(year) : `${year}-12-25`;
+        return createDayRange(addCalendarDays(date, dayName === 'eve' ? -1 : 0));
+      };
       return findOccurrence(getRange, { qualifier, yearText, currentDate });
     },
   ),
 
   createRule(`(${YEAR})`, ({ groups: [year], textBefore, textAfter }) => {
-    const isQuantity = /[:$£€]$/.test(textBefore) || /^\s+(?:years|people|men|pigs|miles)\b/.test(textAfter);
+    const isQuantity = /[:$£€]$/.test(textBefore) || QUANTITY_AFTER.test(textAfter);
     return isQuantity ? null : createYearRange(Number(year));
   }),
 ];

@@ -9,7 +9,7 @@ import { Screen } from '../../components/Screen';
 import { ScrollContent } from '../../components/ScrollContent';
 import { TabHeader } from '../../components/TabHeader';
 import { SPACING } from '../../constants/dimensions';
-import { getYear } from '../../domain/journey/reviewYears';
+import { getYear } from '../../domain/dates/calendarPeriods';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useCurrentDate } from '../../hooks/useCurrentDate';
 import { useJourney } from '../../hooks/useJourney';

@@ -9,7 +9,7 @@ import { DateTimeSheet } from '../../components/modals/DateTimeSheet';
 import { Sheet } from '../../components/modals/Sheet';
 import { parseCalendarDate, toCalendarDate } from '../../domain/dates/calendarDates';
 import { formatDate } from '../../domain/dates/formatDates';
-import { addPeriods } from '../../domain/search/calendarPeriods';
+import { addPeriods } from '../../domain/dates/calendarPeriods';
 import { parseDateRange } from '../../domain/search/parseDateRange';
 import type { CalendarDate, DateRange } from '../../models/dates';
 import type { JournalFilters } from '../../models/JournalSearch';

@@ -2,7 +2,7 @@ import { addMonths } from 'date-fns/addMonths';
 import { endOfMonth } from 'date-fns/endOfMonth';
 
 import type { CalendarDate, DateRange } from '../../models/dates';
-import { addCalendarDays, parseCalendarDate, toCalendarDate } from '../dates/calendarDates';
+import { addCalendarDays, parseCalendarDate, toCalendarDate } from './calendarDates';
 
 export type PeriodUnit = 'day' | 'week' | 'month' | 'year';
 
