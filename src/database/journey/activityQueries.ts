@@ -1,8 +1,7 @@
 import type { SqlExecutor } from '../../device/SqlDatabase';
 import { addCalendarDays, parseCalendarDate, toCalendarDate } from '../../domain/dates/calendarDates';
-import { getYear } from '../../domain/journey/reviewYears';
+import { getYear } from '../../domain/dates/calendarPeriods';
 import type { CalendarDate, DateRange, Timestamp } from '../../models/dates';
-import type { LabelledCount } from '../../models/LabelledCount';
 import type { ChapterRef } from '../../models/VerseRef';
 import type { ChapterVisit } from '../../models/YearReview';
 import type { PrayerSources } from '../prayers/prayerAccess';
@@ -51,44 +50,34 @@ export async function listPrayedDates(
   return rows.map((row) => row.date);
 }
 
-/** The most used themes of the notes and prayers dated in `range`, or of all of them. */
-export function listTopThemes(
-  database: SqlExecutor,
-  sources: PrayerSources,
-  limit: number,
-  range?: DateRange,
-): Promise<LabelledCount[]> {
-  // Without a range, excluding the few trashed notes avoids a lookup of every theme's note.
-  const noteCondition = range
-    ? 'note_id IN (SELECT id FROM notes WHERE deleted_at IS NULL AND date BETWEEN :startDate AND :endDate)'
-    : 'note_id NOT IN (SELECT id FROM notes WHERE deleted_at IS NOT NULL)';
-  const prayerCondition = range
-    ? `prayer_id IN (SELECT id FROM ${sources.prayers} WHERE date BETWEEN :startDate AND :endDate)`
-    : 'TRUE';
-  return database.getAll(
-    `SELECT min(theme) AS label, count(*) AS count
-     FROM (
-       SELECT theme_key, theme FROM note_themes WHERE ${noteCondition}
-       UNION ALL
-       SELECT theme_key, theme FROM ${sources.themes} WHERE ${prayerCondition}
-     )
-     GROUP BY theme_key
-     ORDER BY count DESC, theme_key
-     LIMIT :limit`,
-    { ...range, limit },
-  );
+/** The distinct years of the indexed `dateColumn`, with one index seek per year in place of a scan. */
+function selectYears(source: string, dateColumn: string, condition = 'TRUE'): string {
+  return `SELECT year FROM (
+    WITH RECURSIVE years (year) AS (
+      SELECT '0000'
+      UNION ALL
+      SELECT (
+        SELECT substr(${dateColumn}, 1, 4) FROM ${source}
+        WHERE ${condition} AND ${dateColumn} > year || '-12-31'
+        ORDER BY ${dateColumn} LIMIT 1
+      ) FROM years WHERE year IS NOT NULL
+    )
+    SELECT year FROM years WHERE year > '0000'
+  )`;
 }
 
 /** The years that have anything for a review to show, with repeats. */
 export async function listActiveYears(database: SqlExecutor, sources: PrayerSources): Promise<number[]> {
-  const rows = await database.getAll<{ year: string }>(
-    `SELECT DISTINCT substr(date, 1, 4) AS year FROM notes WHERE deleted_at IS NULL
-     UNION ALL SELECT DISTINCT substr(day, 1, 4) FROM reading_days
-     UNION ALL SELECT DISTINCT substr(date, 1, 4) FROM study_sessions WHERE ${STUDIED_CONDITION}
-     UNION ALL SELECT DISTINCT substr(date, 1, 4) FROM ${sources.prayers}
-     UNION ALL SELECT DISTINCT substr(answered_date, 1, 4) FROM ${sources.prayers} WHERE status = 'answered'
-     UNION ALL SELECT DISTINCT substr(day, 1, 4) FROM ${sources.logs}`,
-  );
+  const selects = [
+    selectYears('notes', 'date', 'deleted_at IS NULL'),
+    selectYears('reading_days', 'day'),
+    selectYears('study_sessions', 'date', STUDIED_CONDITION),
+    selectYears(sources.prayers, 'answered_date', "status = 'answered'"),
+    selectYears(sources.logs, 'day'),
+    // prayers.date has no index.
+    `SELECT DISTINCT substr(date, 1, 4) FROM ${sources.prayers}`,
+  ];
+  const rows = await database.getAll<{ year: string }>(selects.join(' UNION ALL '));
   // The first and last instant of a UTC month span every local year that the month has readings in.
   const planMonths = await database.getAll<{ firstReadAt: Timestamp; lastReadAt: Timestamp }>(
     `SELECT min(read_at) AS firstReadAt, max(read_at) AS lastReadAt

@@ -5,9 +5,10 @@ import type { CalendarDate } from '../../models/dates';
 import type { AnsweredPrayer, Journey, JourneyDay, Lesson } from '../../models/Journey';
 import { readAccessiblePrayers, type PrayerSources } from '../prayers/prayerAccess';
 import type { RepositoryContext } from '../RepositoryContext';
-import { listActiveYears, listPrayedDates, listReadingVisits, listTopThemes } from './activityQueries';
+import { listActiveYears, listPrayedDates, listReadingVisits } from './activityQueries';
 import { countAnsweredPrayers, listAnsweredPrayers } from './answerQueries';
 import { countLessons, listLessons } from './lessonQueries';
+import { listTopThemes } from './listTopThemes';
 
 export const JOURNEY_PAGE_SIZE = 30;
 const THEME_COUNT = 3;

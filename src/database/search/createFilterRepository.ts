@@ -3,6 +3,7 @@ import { addDays } from 'date-fns/addDays';
 import { parseCalendarDate } from '../../domain/dates/calendarDates';
 import type { FilterOptions, JournalFilters, SpeakerOption } from '../../models/JournalSearch';
 import type { VerseRef } from '../../models/VerseRef';
+import { listTopThemes } from '../journey/listTopThemes';
 import { readAccessiblePrayers } from '../prayers/prayerAccess';
 import type { RepositoryContext } from '../RepositoryContext';
 import { listRefConditions } from './filterConditions';
@@ -38,22 +39,10 @@ export function createFilterRepository(context: RepositoryContext): FilterReposi
     listSpeakers,
 
     getFilterOptions: () =>
-      readAccessiblePrayers(context, async (sources) => {
-        const themeRows = await database.getAll<{ theme: string }>(
-          `SELECT min(theme) AS theme
-           FROM (
-             SELECT theme_key, theme FROM note_themes
-             WHERE note_id NOT IN (SELECT id FROM notes WHERE deleted_at IS NOT NULL)
-             UNION ALL SELECT theme_key, theme FROM ${sources.themes}
-           )
-           GROUP BY theme_key
-           ORDER BY count(*) DESC, theme_key`,
-        );
-        return {
-          speakers: await listSpeakers(),
-          themes: themeRows.map(({ theme }) => theme),
-        };
-      }),
+      readAccessiblePrayers(context, async (sources) => ({
+        speakers: await listSpeakers(),
+        themes: (await listTopThemes(database, sources)).map(({ label }) => label),
+      })),
 
     async filterHighlights(filters) {
       if (filters.speakers || filters.theme || filters.kind) return [];

@@ -1,0 +1,34 @@
+import type { SqlExecutor } from '../../device/SqlDatabase';
+import type { DateRange } from '../../models/dates';
+import type { LabelledCount } from '../../models/LabelledCount';
+import type { PrayerSources } from '../prayers/prayerAccess';
+
+const NO_LIMIT = -1;
+
+/** The themes of the notes and prayers dated in `range`, or of all of them, the most used first. */
+export function listTopThemes(
+  database: SqlExecutor,
+  sources: PrayerSources,
+  limit = NO_LIMIT,
+  range?: DateRange,
+): Promise<LabelledCount[]> {
+  // Without a range, excluding the few trashed notes avoids a lookup of every theme's note.
+  const noteCondition = range
+    ? 'note_id IN (SELECT id FROM notes WHERE deleted_at IS NULL AND date BETWEEN :startDate AND :endDate)'
+    : 'note_id NOT IN (SELECT id FROM notes WHERE deleted_at IS NOT NULL)';
+  const prayerCondition = range
+    ? `prayer_id IN (SELECT id FROM ${sources.prayers} WHERE date BETWEEN :startDate AND :endDate)`
+    : 'TRUE';
+  return database.getAll(
+    `SELECT min(theme) AS label, count(*) AS count
+     FROM (
+       SELECT theme_key, theme FROM note_themes WHERE ${noteCondition}
+       UNION ALL
+       SELECT theme_key, theme FROM ${sources.themes} WHERE ${prayerCondition}
+     )
+     GROUP BY theme_key
+     ORDER BY count DESC, theme_key
+     LIMIT :limit`,
+    { ...range, limit },
+  );
+}
