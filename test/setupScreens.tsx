@@ -1,8 +1,7 @@
 import 'react-native-gesture-handler/jestSetup';
 
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { notifyManager } from '@tanstack/react-query';
-import { act, cleanupAsync, configure } from '@testing-library/react-native/pure';
+import { cleanupAsync, configure } from '@testing-library/react-native/pure';
 
 import { resetStores } from './resetStores';
 import { trackTimeouts } from './trackTimeouts';
@@ -38,8 +37,6 @@ jest.mock('zustand', () => {
 
 // A slow machine must not fail a test that would pass.
 configure({ asyncUtilTimeout: 20_000 });
-
-notifyManager.setNotifyFunction((notify) => act(notify));
 
 beforeEach(async () => {
   await AsyncStorage.clear();

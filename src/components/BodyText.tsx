@@ -21,8 +21,11 @@ function BodyLineView({
   onPressLine,
 }: Omit<BodyTextProps, 'body'> & { line: BodyLine }): ReactElement {
   const styles = useStyles();
+  const isQuotation = line.kind === 'quotation';
+  // An editable line keeps the position that it has in the input that replaces it.
+  const hasMargin = isQuotation && !onPressLine;
   return (
-    <View style={[styles.line, line.kind === 'quotation' && styles.quotation]}>
+    <View style={[styles.line, isQuotation && styles.quotation, hasMargin && styles.quotationMargin]}>
       {line.kind === 'bullet' && (
         <AppText aria-hidden variant="note" color="primary" style={styles.bullet}>
           •
@@ -31,7 +34,7 @@ function BodyLineView({
       <LinkedText
         // An empty Text has no height.
         text={line.text || '\u00A0'}
-        color={line.kind === 'quotation' ? 'textSecondary' : 'text'}
+        color={isQuotation ? 'textSecondary' : 'text'}
         selectable={!onPressLine}
         suppressHighlighting
         onPress={onPressLine && (() => onPressLine(line.startIndex + line.text.length))}
@@ -57,8 +60,8 @@ const useStyles = createThemedStyles((colors) => ({
   line: { flexDirection: 'row' },
   text: { flex: 1 },
   bullet: { flexShrink: 0, paddingLeft: SPACING.xs, paddingRight: SPACING.md },
+  quotationMargin: { marginVertical: SPACING.sm },
   quotation: {
-    marginVertical: SPACING.sm,
     paddingLeft: SPACING.md,
     borderLeftWidth: SIZES.accentBar,
     borderLeftColor: colors.primary,

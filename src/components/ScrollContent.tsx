@@ -23,6 +23,8 @@ export function ScrollContent({
   return (
     <KeyboardAwareScrollView
       bottomOffset={footerHeight + SPACING.xl}
+      // The default returns to the offset at which typing began, which in a long text is far above the caret.
+      disableScrollOnKeyboardHide
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="interactive"
       contentContainerStyle={[styles.content, { paddingBottom }, contentStyle]}
