@@ -1,7 +1,8 @@
 import 'react-native-gesture-handler/jestSetup';
 
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { cleanupAsync, configure } from '@testing-library/react-native/pure';
+import { notifyManager } from '@tanstack/react-query';
+import { act, cleanupAsync, configure } from '@testing-library/react-native/pure';
 
 import { resetStores } from './resetStores';
 import { trackTimeouts } from './trackTimeouts';
@@ -37,6 +38,12 @@ jest.mock('zustand', () => {
 
 // A slow machine must not fail a test that would pass.
 configure({ asyncUtilTimeout: 20_000 });
+
+// Renders a query's result at once during waitFor, which turns the act environment off. Anywhere else, a
+// synchronous act() could end the scope of an asynchronous one that is still flushing.
+notifyManager.setNotifyFunction((notify) =>
+  Reflect.get(globalThis, 'IS_REACT_ACT_ENVIRONMENT') ? notify() : act(notify),
+);
 
 beforeEach(async () => {
   await AsyncStorage.clear();

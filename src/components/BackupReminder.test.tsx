@@ -1,4 +1,4 @@
-import { screen, waitForElementToBeRemoved } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { saveTestNote } from '../../test/factories/saveTestNote';
 import { FakeClock } from '../../test/fakes/FakeClock';
@@ -21,6 +21,6 @@ test('opens the backup form from Notes', async () => {
 test('can be dismissed', async () => {
   await renderNotesWithUnsavedChange();
   await pressControl('Not now');
-  await waitForElementToBeRemoved(() => screen.queryByText(/only on this phone/));
+  await waitFor(() => expect(screen.queryByText(/only on this phone/)).not.toBeOnTheScreen());
   expect(screen.getByText('Advent')).toBeOnTheScreen();
 });

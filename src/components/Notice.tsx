@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { SPACING } from '../constants/dimensions';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { Card } from './Card';
@@ -18,6 +19,7 @@ interface NoticeProps {
 
 /** A message in the flow of a screen: offline, permission denied, a failed write. */
 export function Notice({ message, title, tone = 'primary', icon, actions = [] }: NoticeProps): ReactElement {
+  useAnnouncement(tone === 'error' ? message : null);
   return (
     <Card tone={tone} style={[styles.card, actions.length > 0 && styles.cardWithActions]}>
       <Row accessible role={tone === 'error' ? 'alert' : 'status'} gap="md" style={styles.row}>

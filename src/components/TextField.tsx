@@ -2,6 +2,7 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 
 import { RADIUS, SIZES, SPACING } from '../constants/dimensions';
 import { createThemedStyles } from '../hooks/createThemedStyles';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { AppText } from './AppText';
 import { AppTextInput, type AppTextInputProps } from './AppTextInput';
 import { Row, Stack } from './Stack';
@@ -19,6 +20,7 @@ export function TextField({ hint, error, trailing, style, ...inputProps }: TextF
   const styles = useStyles();
   const [isFocused, setIsFocused] = useState(false);
   const message = error ?? hint;
+  useAnnouncement(error);
   return (
     <Stack gap="xs">
       <AppText aria-hidden variant="captionMedium" color="textSecondary">

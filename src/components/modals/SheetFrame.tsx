@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { DURATIONS_MS, FLOATING_SHADOW, OPACITY, RADIUS, SIZES, SPACING } from '../../constants/dimensions';
 import { createThemedStyles } from '../../hooks/createThemedStyles';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useBackButton } from '../../hooks/useBackButton';
 import { AppText } from '../AppText';
 import { IconButton } from '../IconButton';
@@ -83,6 +84,7 @@ export function SheetFrame({
   const sideOffsets = { left: sideMargin, right: sideMargin };
 
   useBackButton(onClose);
+  useAnnouncement(isModal ? title : null);
 
   return (
     <Animated.View
