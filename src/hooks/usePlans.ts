@@ -33,9 +33,8 @@ export function usePlanReadingsOn(date: CalendarDate): UseQueryResult<PlanReadin
   return usePlanQuery(['readingsOn', date], (plans) => plans.listReadingsOn(date));
 }
 
-/** The earliest unread day of each plan. */
-export function useNextPlanReadings(): UseQueryResult<PlanReading[]> {
-  return usePlanQuery(['nextReadings'], (plans) => plans.listNextReadings());
+export function useNextPlanReadings(date: CalendarDate): UseQueryResult<PlanReading[]> {
+  return usePlanQuery(['nextReadings', date], (plans) => plans.listNextReadings(date));
 }
 
 /** Starts the plan, or moves its dates. */

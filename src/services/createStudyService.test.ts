@@ -129,15 +129,28 @@ test('runs without blocking when no app is selected', async () => {
   expect((await service.startSession(BLOCKING_OPTIONS)).blockingStatus).toBe('noAppsSelected');
 });
 
-test('runs and reports it when the blocker fails to start', async () => {
-  appBlocker.startBlocking = () => Promise.reject(new Error('Service start refused'));
-  const status = await service.startSession(BLOCKING_OPTIONS);
-  expect(status).toMatchObject({ activeSession: { state: 'running' }, blockingStatus: 'startFailed' });
-});
+describe('a blocker error', () => {
+  const error = new Error('Service unreachable');
 
-test('saves the reflection and reports it when the blocker fails to stop', async () => {
-  const sessionId = await startReflecting();
-  appBlocker.stopBlocking = () => Promise.reject(new Error('Service unreachable'));
-  const status = await service.applyEvent(sessionId, { type: 'saveReflection', text: 'a' });
-  expect(status).toMatchObject({ activeSession: { reflection: 'a' }, blockingStatus: 'stopFailed' });
+  beforeEach(() => void jest.spyOn(console, 'warn').mockImplementation(() => undefined));
+  afterEach(() => jest.mocked(console.warn).mockRestore());
+
+  test('on start leaves the session running, with status startFailed', async () => {
+    appBlocker.startBlocking = () => Promise.reject(error);
+    const status = await service.startSession(BLOCKING_OPTIONS);
+    expect(status).toMatchObject({ activeSession: { state: 'running' }, blockingStatus: 'startFailed' });
+  });
+
+  test('on stop leaves the reflection saved, with status stopFailed', async () => {
+    const sessionId = await startReflecting();
+    appBlocker.stopBlocking = () => Promise.reject(error);
+    const status = await service.applyEvent(sessionId, { type: 'saveReflection', text: 'a' });
+    expect(status).toMatchObject({ activeSession: { reflection: 'a' }, blockingStatus: 'stopFailed' });
+  });
+
+  test.each(['startBlocking', 'stopBlocking'] as const)('from %s is logged', async (methodName) => {
+    appBlocker[methodName] = () => Promise.reject(error);
+    await service.applyEvent(await startReflecting(), { type: 'abandon' });
+    expect(console.warn).toHaveBeenCalledWith(error);
+  });
 });

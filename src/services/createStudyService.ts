@@ -17,6 +17,14 @@ export interface StudyService {
 // The blocker is one per process. Unserialised, a slow start could follow the stop that was meant to end it.
 const blockerMutex = new Mutex();
 
+/** Returns the handler that logs a blocker error and yields `status`, which the screens explain. */
+function createFailureHandler(status: BlockingStatus): (error: unknown) => BlockingStatus {
+  return (error) => {
+    console.warn(error);
+    return status;
+  };
+}
+
 export function createStudyService(repository: StudyRepository, appBlocker: AppBlocker): StudyService {
   async function startBlocking(session: StudySession): Promise<BlockingStatus> {
     const obstacle = getBlockingObstacle(await readBlockerSetup(appBlocker));
@@ -28,13 +36,10 @@ export function createStudyService(repository: StudyRepository, appBlocker: AppB
   async function reconcileBlocker(session: StudySession | null): Promise<BlockingStatus> {
     const status =
       session && requiresBlocking(session)
-        ? await startBlocking(session).catch((): BlockingStatus => 'startFailed')
+        ? await startBlocking(session).catch(createFailureHandler('startFailed'))
         : 'off';
     if (status === 'blocking') return status;
-    return appBlocker.stopBlocking().then(
-      () => status,
-      () => 'stopFailed',
-    );
+    return appBlocker.stopBlocking().then(() => status, createFailureHandler('stopFailed'));
   }
 
   function reconcileStatus(): Promise<StudyStatus> {

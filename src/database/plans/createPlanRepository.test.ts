@@ -78,7 +78,17 @@ it('lists the earliest unread day of each unfinished plan', async () => {
   await plans.setDayRead('starter', 0, true);
   await plans.setDayRead('starter', 2, true);
   await fixture.saveGroup('group-1', { 'Mark 1': true });
-  expect(await plans.listNextReadings()).toMatchObject([{ plan: { id: 'starter' }, day: { index: 1 } }]);
+  expect(await plans.listNextReadings('2027-01-03')).toMatchObject([
+    { plan: { id: 'starter' }, day: { index: 1 } },
+  ]);
+});
+
+it('lists the unread day of the given date ahead of the earliest unread day', async () => {
+  await plans.setStartDate('starter', '2027-01-01');
+  expect(await plans.listNextReadings('2027-01-03')).toMatchObject([
+    { day: { index: 2 } },
+    { day: { index: 0 } },
+  ]);
 });
 
 it('deletes the reminders of a deleted plan', async () => {

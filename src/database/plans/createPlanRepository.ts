@@ -12,8 +12,8 @@ export interface PlanRepository {
   getReading(key: PlanDayKey): Promise<PlanReading | null>;
   /** The days of all plans that are dated `date`, read or not. */
   listReadingsOn(date: CalendarDate): Promise<PlanReading[]>;
-  /** The earliest unread day of each plan. */
-  listNextReadings(): Promise<PlanReading[]>;
+  /** The unread days dated `date`, followed by the earliest unread day of each plan. */
+  listNextReadings(date: CalendarDate): Promise<PlanReading[]>;
   /** Starts the plan on `startDate`. A plan that has already started keeps its progress and moves its dates. */
   setStartDate(kind: BundledPlanKind, startDate: CalendarDate): Promise<void>;
   /** Idempotent. A group's day is changed through `saveGroupPlan` instead. */
@@ -23,7 +23,9 @@ export interface PlanRepository {
 }
 
 const SELECT_READINGS = 'SELECT * FROM plans JOIN plan_days ON plan_id = id';
-const PLAN_ORDER = 'ORDER BY created_at, id';
+const PLAN_ORDER = 'created_at, id';
+// The plan of a group without access keeps its progress and options, since a later poll can restore the access.
+const HAS_ACCESS = `id NOT IN (SELECT id FROM groups WHERE access <> 'member')`;
 
 export function createPlanRepository({ database, clock }: RepositoryContext): PlanRepository {
   const getTimestamp = (): string => clock.getNow().toISOString();
@@ -33,7 +35,7 @@ export function createPlanRepository({ database, clock }: RepositoryContext): Pl
       const rows = await database.getAll<PlanRow & { day_count: number; read_day_count: number }>(
         `SELECT plans.*, count(*) AS day_count, count(read_at) AS read_day_count
          FROM plans JOIN plan_days ON plan_id = id
-         GROUP BY id ${PLAN_ORDER}`,
+         GROUP BY id ORDER BY ${PLAN_ORDER}`,
       );
       return rows.map((row) => ({
         ...toPlanFields(row),
@@ -60,17 +62,23 @@ export function createPlanRepository({ database, clock }: RepositoryContext): Pl
 
     async listReadingsOn(date) {
       const rows = await database.getAll<PlanRow & PlanDayRow>(
-        `${SELECT_READINGS} WHERE date = ? ${PLAN_ORDER}, day_index`,
+        `${SELECT_READINGS} WHERE date = ? AND ${HAS_ACCESS} ORDER BY ${PLAN_ORDER}, day_index`,
         [date],
       );
       return rows.map(toPlanReading);
     },
 
-    async listNextReadings() {
+    async listNextReadings(date) {
       const rows = await database.getAll<PlanRow & PlanDayRow>(
-        `${SELECT_READINGS} AND day_index = (
-           SELECT min(day_index) FROM plan_days WHERE plan_id = id AND read_at IS NULL
-         ) ${PLAN_ORDER}`,
+        `${SELECT_READINGS}
+         WHERE read_at IS NULL AND ${HAS_ACCESS} AND (
+           date = :date
+           OR (id, day_index) IN (
+             SELECT plan_id, min(day_index) FROM plan_days WHERE read_at IS NULL GROUP BY plan_id
+           )
+         )
+         ORDER BY date <> :date, ${PLAN_ORDER}, day_index`,
+        { date },
       );
       return rows.map(toPlanReading);
     },

@@ -6,6 +6,14 @@ const MAX_RETRY_DELAY_MS = 60_000;
 /** The changes that hold typed text, which stays in the queue after a failure until the user discards it. */
 const RETAINED_TYPES: readonly GroupChange['type'][] = ['create', 'join', 'editPlan', 'addPost'];
 
+const PLAN_CHANGE_TYPES: readonly GroupChange['type'][] = [
+  'create',
+  'join',
+  'editPlan',
+  'setDayRead',
+  'leave',
+];
+
 /** Doubles with each failed attempt. `jitter`, from 0 to 1, spreads the retries of many devices. */
 export function getRetryDelayMs(failedAttemptCount: number, jitter: number): number {
   const delayMs = Math.min(FIRST_RETRY_DELAY_MS * 2 ** (failedAttemptCount - 1), MAX_RETRY_DELAY_MS);
@@ -38,5 +46,5 @@ export function requeueActions(
 
 /** Whether a change shows in the group's plan on Today and in Plans. */
 export function affectsPlan({ type }: GroupChange): boolean {
-  return type === 'create' || type === 'editPlan' || type === 'setDayRead';
+  return PLAN_CHANGE_TYPES.includes(type);
 }

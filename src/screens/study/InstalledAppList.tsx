@@ -4,8 +4,10 @@ import { AppText } from '../../components/AppText';
 import { EmptyState } from '../../components/EmptyState';
 import { ListGroup } from '../../components/ListGroup';
 import { QueryView } from '../../components/QueryView';
-import { ScrollContent } from '../../components/ScrollContent';
+import { ScreenList } from '../../components/ScreenList';
 import { SearchField } from '../../components/SearchField';
+import { SectionLabel } from '../../components/SectionLabel';
+import { Stack } from '../../components/Stack';
 import { SwitchRow } from '../../components/SwitchRow';
 import type { ListAppPicker } from '../../device/AppBlocker';
 import { formatCount } from '../../domain/text/formatText';
@@ -23,31 +25,38 @@ export function InstalledAppList({ picker }: { picker: ListAppPicker }): ReactEl
         const matchingApps = apps.filter(({ name }) => toNameKey(name).includes(toNameKey(filterText)));
         const selectedCount = apps.filter(({ id }) => selectedAppIds.includes(id)).length;
         return (
-          <ScrollContent>
-            <AppText color="textSecondary">
-              These stay blocked during a study, until your reflection is saved. Calls are never blocked.
-            </AppText>
-            <SearchField
-              label="Find an app"
-              placeholder="Find an app"
-              value={filterText}
-              onChangeText={setFilterText}
-            />
-            {matchingApps.length === 0 ? (
+          <ScreenList
+            data={matchingApps}
+            keyExtractor={({ id }) => id}
+            ListHeaderComponent={
+              <Stack>
+                <AppText color="textSecondary">
+                  These stay blocked during a study, until your reflection is saved. Calls are never blocked.
+                </AppText>
+                <SearchField
+                  label="Find an app"
+                  placeholder="Find an app"
+                  value={filterText}
+                  onChangeText={setFilterText}
+                />
+                <SectionLabel>{`${formatCount(selectedCount, 'app')} chosen`}</SectionLabel>
+              </Stack>
+            }
+            ListEmptyComponent={
               <EmptyState icon="search" title="No app with this name" message="Try the first few letters." />
-            ) : (
-              <ListGroup label={`${formatCount(selectedCount, 'app')} chosen`}>
-                {matchingApps.map(({ id, name }) => (
-                  <SwitchRow
-                    key={id}
-                    title={name}
-                    isOn={selectedAppIds.includes(id)}
-                    onChange={(isBlocked) => change.mutate({ appId: id, isBlocked })}
-                  />
-                ))}
+            }
+            renderItem={({ item: { id, name } }) => (
+              <ListGroup>
+                {/* The key remounts a recycled Switch, which would otherwise animate from another app's value. */}
+                <SwitchRow
+                  key={id}
+                  title={name}
+                  isOn={selectedAppIds.includes(id)}
+                  onChange={(isBlocked) => change.mutate({ appId: id, isBlocked })}
+                />
               </ListGroup>
             )}
-          </ScrollContent>
+          />
         );
       }}
     </QueryView>

@@ -3,8 +3,8 @@ import { useState, type ReactElement } from 'react';
 import { AppText } from '../../components/AppText';
 import { BodyText } from '../../components/BodyText';
 import { Button } from '../../components/Button';
-import { EmptyState } from '../../components/EmptyState';
 import { LessonCard } from '../../components/LessonCard';
+import { MissingItem } from '../../components/MissingItem';
 import { ConfirmSheet } from '../../components/modals/ConfirmSheet';
 import { QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
@@ -72,20 +72,20 @@ export function ReflectionScreen({ route, navigation }: ScreenProps<'Reflection'
   return (
     <Screen background="surface" header={<ScreenHeader title="Reflection" actions={actions} />}>
       <QueryView query={sessionQuery} layout="text">
-        {(session) => (
-          <ScrollContent>
-            {session && <ReflectionHeading session={session} />}
-            {session && mode === 'editing' && (
-              <ReflectionEditor session={session} onClose={() => setMode('reading')} />
-            )}
-            {session && mode !== 'editing' && <ReflectionText session={session} />}
-            {!session && deletion.isIdle && (
-              <EmptyState icon="feather" title="This reflection is gone" message="It has been deleted.">
-                <Button label="Go back" onPress={() => navigation.goBack()} />
-              </EmptyState>
-            )}
-          </ScrollContent>
-        )}
+        {(session) =>
+          session ? (
+            <ScrollContent>
+              <ReflectionHeading session={session} />
+              {mode === 'editing' ? (
+                <ReflectionEditor session={session} onClose={() => setMode('reading')} />
+              ) : (
+                <ReflectionText session={session} />
+              )}
+            </ScrollContent>
+          ) : (
+            deletion.isIdle && <MissingItem title="This reflection is gone" message="It has been deleted." />
+          )
+        }
       </QueryView>
       {mode === 'confirmingDeletion' && (
         <ConfirmSheet

@@ -56,8 +56,8 @@ export function ReflectionStep({
       }
     >
       <StudySteps session={session} />
+      <DraftGuard autosave={autosave} />
       <ScrollContent>
-        <DraftGuard autosave={autosave} />
         <Stack gap="none">
           <AppText role="heading" variant="serifHeading">
             What stays with you?

@@ -33,6 +33,15 @@ describe('setup', () => {
     expect(session?.planDay).toEqual({ planId: 'starter', dayIndex: 0 });
   });
 
+  test("selects the current date's plan day ahead of an earlier unread one", async () => {
+    await renderScreen(
+      { name: 'StudySetup' },
+      { seed: (context) => createPlanRepository(context).setStartDate('starter', '2027-01-09') },
+    );
+    expect(await screen.findByRole('radio', { name: /Day 3$/ })).toBeChecked();
+    expect(screen.getByRole('radio', { name: /Day 1$/ })).not.toBeChecked();
+  });
+
   test('offers to resume an active session instead of a second one', async () => {
     await renderScreen(
       { name: 'StudySetup' },

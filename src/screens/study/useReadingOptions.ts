@@ -1,4 +1,5 @@
 import { createChapterRef } from '../../domain/references/verseRefs';
+import { useCurrentDate } from '../../hooks/useCurrentDate';
 import { useNextPlanReadings, usePlanReading } from '../../hooks/usePlans';
 import type { StudyRoutes } from '../../models/routes/StudyRoutes';
 import { useReaderStore } from '../../stores/readerStore';
@@ -12,13 +13,13 @@ interface ReadingOptionsQuery {
 
 const NO_PLAN_DAY = { planId: '', dayIndex: 0 };
 
-/** What the route asks for, then each plan's next day, then the reader's current chapter. */
+/** What the route asks for, then the plans' next days, then the reader's current chapter. */
 export function useReadingOptions({
   passages,
   planDay,
 }: StudyRoutes['StudySetup'] = {}): ReadingOptionsQuery {
   const position = useReaderStore((state) => state.position);
-  const nextReadings = useNextPlanReadings();
+  const nextReadings = useNextPlanReadings(useCurrentDate());
   const requestedReading = usePlanReading(planDay ?? NO_PLAN_DAY);
   const status = {
     isError: nextReadings.isError || requestedReading.isError,

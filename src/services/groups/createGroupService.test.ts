@@ -1,3 +1,4 @@
+import { createTestPhone } from '../../../test/backup/createTestPhone';
 import { startTestServer, type TestServer } from '../../../test/groupApi/startTestServer';
 import { buildCreateGroupRequest } from '../../../test/groupApi/TestCaller';
 import { TestDevice } from '../../../test/groupApi/TestDevice';
@@ -35,6 +36,25 @@ describe('identity', () => {
     expect(await device.groups.getUserId()).toBe('restored-identity-0001');
     expect([await device.groups.listGroups(), await plans.listPlans()]).toEqual([[], []]);
   });
+});
+
+test('a restore on another device resumes as the same member, and fetches the posts since the backup', async () => {
+  const { id, ownMemberId } = await device.createGroup();
+  await device.addPost(id, 'Before');
+  const file = await (await createTestPhone(device.services.journalDatabase)).createBackupFile();
+  await device.addPost(id, 'After');
+
+  const newDevice = await TestDevice.launch(server.url);
+  await (await createTestPhone(newDevice.services.journalDatabase)).restoreBackupFile(file);
+  await newDevice.groups.resetGroups(await device.groups.getUserId());
+  await newDevice.addPost(id, 'Restored');
+  expect(await newDevice.getPosts(id)).toMatchObject(
+    ['Before', 'After', 'Restored'].map((text) => ({
+      text,
+      memberId: ownMemberId,
+      delivery: { status: 'confirmed' },
+    })),
+  );
 });
 
 test('requests carry only the plan, progress, display name and posts', async () => {
@@ -118,6 +138,31 @@ describe("a group's plan", () => {
     await device.groups.setDayRead(groupId, 0, true);
     await device.groups.flushQueue();
     expect((await plans.getPlan('yearly'))?.days[0]?.isCredited).toBe(true);
+  });
+
+  test('has no reading on any date while the group is without access', async () => {
+    const { id } = await device.createGroup();
+    server.setFault({ status: 403 });
+    await device.groups.pollGroup(id);
+    expect(await plans.listReadingsOn('2027-01-11')).toEqual([]);
+    expect(await plans.listNextReadings('2027-01-11')).toEqual([]);
+  });
+
+  test('keeps its options when access is lost and restored', async () => {
+    const { id } = await device.createGroup();
+    await plans.setCountsToYearly(id, true);
+    server.setFault({ status: 404, requestCount: 1 });
+    await device.groups.pollGroup(id);
+    await device.groups.pollGroup(id);
+    expect(await plans.listPlans()).toMatchObject([{ id, countsToYearly: true }]);
+  });
+
+  test('is deleted while a leave is still pending', async () => {
+    const { id } = await device.createGroup();
+    server.setFault({ drop: 'request' });
+    await device.groups.leaveGroup(id);
+    await device.groups.flushQueue();
+    expect(await plans.listPlans()).toEqual([]);
   });
 
   test('is deleted when the member leaves', async () => {

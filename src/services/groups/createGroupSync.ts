@@ -43,15 +43,14 @@ export function createGroupSync(api: GroupApi, state: LocalGroupState, listener:
       if (snapshot.cursor === syncState.cursor && syncState.access === 'member') return;
       await writeIfCurrent(async () => {
         await repository.saveSnapshot(groupId, snapshot);
-        return (
-          Boolean(snapshot.plan) || snapshot.progress.some(({ memberId }) => memberId === snapshot.memberId)
-        );
+        const hasOwnProgress = snapshot.progress.some(({ memberId }) => memberId === snapshot.memberId);
+        return Boolean(snapshot.plan) || hasOwnProgress || syncState.access !== 'member';
       });
     } catch (error) {
       if (!isAccessFailure(error)) throw error;
       await writeIfCurrent(async () => {
         await repository.setAccess(groupId, getFailure(error) === 'notMember' ? 'removed' : 'deleted');
-        return false;
+        return true;
       });
     }
   }
@@ -67,7 +66,7 @@ export function createGroupSync(api: GroupApi, state: LocalGroupState, listener:
     return state.writeGroup(action.groupId, async () => {
       if (!(await queue.getActions()).some(({ id }) => id === action.id)) return false;
       await write();
-      return affectsPlan(action.change) || action.change.type === 'join' || action.change.type === 'leave';
+      return affectsPlan(action.change);
     });
   }
 

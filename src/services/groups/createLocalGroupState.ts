@@ -42,7 +42,9 @@ export function createLocalGroupState(
   async function refreshPlan(groupId: string): Promise<void> {
     try {
       const group = await findGroup(groupId);
-      if (group && group.days.length > 0 && group.status !== 'failed') await repository.savePlan(group);
+      const hasPlan =
+        group && group.days.length > 0 && group.status !== 'failed' && group.status !== 'leaving';
+      if (hasPlan) await repository.savePlan(group);
       else await repository.deletePlan(groupId);
       listener.onChange(['groups', 'plans', 'reminders']);
     } catch (error) {
