@@ -3,7 +3,9 @@ import { act, screen } from '@testing-library/react-native';
 import { setUpGroupScreens } from '../../test/groupApi/setUpGroupScreens';
 import { pressControl } from '../../test/pressControl';
 import { setAppState } from '../../test/renderScreen';
+import { APP_LOCK_TIMEOUT_MS } from '../domain/lock/lockRules';
 import { getGroupService } from '../services/groups/getGroupService';
+import { updateSettings } from '../stores/settingsStore';
 
 const fixture = setUpGroupScreens('creator');
 
@@ -52,4 +54,16 @@ test('stops in the background, and polls at once on return', async () => {
 test('stops while another screen covers the group', async () => {
   await pressControl('Open Mark 1');
   expect(await countPollsDuring(30_000)).toBe(0);
+});
+
+test('stops while the app lock covers the group', async () => {
+  await act(() => updateSettings({ appLock: true }));
+  fixture.services.authenticator.result = 'cancelled';
+  await setAppState('background');
+  fixture.services.clock.advanceTime(APP_LOCK_TIMEOUT_MS + 1);
+  const backgroundCount = pollCount;
+  await setAppState('active');
+  await screen.findByText('Sheaf is locked');
+  await countPollsDuring(30_000);
+  expect(pollCount).toBe(backgroundCount);
 });

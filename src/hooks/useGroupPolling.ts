@@ -11,9 +11,11 @@ const pollOptions = { staleTime: 0, gcTime: 0, meta: { reads: [] } } as const;
 /** Polls while the calling screen is in the foreground. Returns false while the server is unreachable. */
 export function useGroupPolling({ id, status }: Group): boolean {
   const groups = useGroupService();
-  const { data: isReachable = true } = useQuery({
+  const { data: isReachable } = useQuery({
     ...pollOptions,
     queryKey: ['groups', 'poll', id],
+    // With data, the query cache reports even a first poll that cannot be stored.
+    initialData: true,
     async queryFn({ client, queryKey }) {
       const isAnswered = await groups.pollGroup(id);
       // The server is back, so pending actions need not wait out their backoff.

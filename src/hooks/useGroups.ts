@@ -1,7 +1,17 @@
-import { keepPreviousData, useMutation, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import {
+  keepPreviousData,
+  useMutation,
+  useQuery,
+  useQueryClient,
+  type UseQueryOptions,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 import { useEffect } from 'react';
 
-import { createGroupDayRepository } from '../database/groups/createGroupDayRepository';
+import {
+  createGroupDayRepository,
+  type GroupDayRepository,
+} from '../database/groups/createGroupDayRepository';
 import type { Timestamp } from '../models/dates';
 import type { Group, GroupDayActivity, GroupDayKey, GroupThread } from '../models/Group';
 import { useGroupService } from './useGroupService';
@@ -45,20 +55,35 @@ export function useGroupThread(
   });
 }
 
-/** The composer's stored text, read once each time the composer mounts. */
-export function useGroupDraft({ groupId, dayIndex }: GroupDayKey): UseQueryResult<string> {
-  const days = useRepository(createGroupDayRepository);
-  return useQuery({
+function getDraftOptions(
+  days: GroupDayRepository,
+  { groupId, dayIndex }: GroupDayKey,
+): UseQueryOptions<string> {
+  return {
     queryKey: ['groups', 'draft', groupId, dayIndex],
     queryFn: () => days.getDraft({ groupId, dayIndex }),
     gcTime: 0,
     meta: { reads: [] },
-  });
+  };
+}
+
+/** The composer's stored text. */
+export function useGroupDraft(day: GroupDayKey): UseQueryResult<string> {
+  return useQuery(getDraftOptions(useRepository(createGroupDayRepository), day));
+}
+
+export function useHasGroupDraft(day: GroupDayKey): boolean {
+  const options = getDraftOptions(useRepository(createGroupDayRepository), day);
+  return useQuery({ ...options, select: (text) => text !== '' }).data === true;
 }
 
 export function useSaveGroupDraft(day: GroupDayKey): (text: string) => Promise<void> {
   const days = useRepository(createGroupDayRepository);
-  return (text) => days.saveDraft(day, text);
+  const queryClient = useQueryClient();
+  return async (text) => {
+    await days.saveDraft(day, text);
+    queryClient.setQueriesData({ queryKey: getDraftOptions(days, day).queryKey }, text);
+  };
 }
 
 /** Records the day's posts as seen while its screen is in the foreground. */

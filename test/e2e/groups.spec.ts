@@ -99,6 +99,8 @@ test("a group's reading appears on Today, and marking it in the reader reaches t
 });
 
 test.describe('on day 200 of a yearly group with a long thread', () => {
+  let addCreatorPost: (text: string) => Promise<unknown>;
+
   test.beforeEach(async ({ page }) => {
     const schedule = getBundledSchedule('yearly');
     const days = buildDates('2026-06-26', schedule.length, 'daily').map((date, index) => ({
@@ -107,15 +109,15 @@ test.describe('on day 200 of a yearly group with a long thread', () => {
     }));
     const creator = new TestCaller(server.url);
     const code = await creator.createGroup({ days });
-    for (let postNumber = 1; postNumber <= 40; postNumber += 1)
-      await creator.addPost(code, { text: `Post ${postNumber}` }, 199);
+    addCreatorPost = (text) => creator.addPost(code, { text }, 199);
+    for (let postNumber = 1; postNumber <= 40; postNumber += 1) await addCreatorPost(`Post ${postNumber}`);
     await launchApp(page, { api: server.url });
     await openPlans(page);
     await joinGroup(page, code, 'Tomas');
   });
 
   test('the day list jumps to today', async ({ page }) => {
-    await pressButton(page, 'Jump to the current day');
+    await pressButton(page, 'Jump to today');
     await expect(page.getByRole('button', { name: /^Day 200 · Today.*40 new posts$/ })).toBeInViewport();
   });
 
@@ -123,5 +125,13 @@ test.describe('on day 200 of a yearly group with a long thread', () => {
     await pressButton(page, 'Read and talk');
     await sendPost(page, 'The last word');
     await expect(page.getByText('The last word')).toBeInViewport({ ratio: 1 });
+  });
+
+  test('an incoming post scrolls into view when the list is at its end', async ({ page }) => {
+    await pressButton(page, 'Read and talk');
+    await sendPost(page, 'The last word');
+    await expect(page.getByText('The last word')).toBeInViewport({ ratio: 1 });
+    await addCreatorPost('One more thing');
+    await expect(page.getByText('One more thing')).toBeInViewport({ ratio: 1 });
   });
 });

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
 import type { GroupDay } from '../../../contract/fields';
 import { Button } from '../../components/Button';
@@ -20,28 +20,37 @@ const CADENCE_OPTIONS = [
   { value: 'weekly', label: 'Weekly' },
 ] as const;
 
+export interface DateValues {
+  cadence: Cadence;
+  dates: CalendarDate[];
+}
+
 interface CreateDatesStepProps {
   schedule: VerseRef[][];
+  /** `dates` is rebuilt from its first item when its length differs from the schedule's. */
+  values: DateValues;
   isSubmitting: boolean;
+  onChange(values: DateValues): void;
   onSubmit(days: GroupDay[]): void;
   onBack(): void;
 }
 
 export function CreateDatesStep({
   schedule,
+  values: { cadence, dates: chosenDates },
   isSubmitting,
+  onChange,
   onSubmit,
   onBack,
 }: CreateDatesStepProps): ReactElement {
   const currentDate = useCurrentDate();
-  const [cadence, setCadence] = useState<Cadence>('daily');
-  const [dates, setDates] = useState(() => buildDates(currentDate, schedule.length, cadence));
-  const [startDate = currentDate] = dates;
+  const [startDate = currentDate] = chosenDates;
+  const dates =
+    chosenDates.length === schedule.length ? chosenDates : buildDates(startDate, schedule.length, cadence);
   useBackButton(onBack);
 
   function rebuildDates(nextStartDate: CalendarDate, nextCadence: Cadence): void {
-    setCadence(nextCadence);
-    setDates(buildDates(nextStartDate, schedule.length, nextCadence));
+    onChange({ cadence: nextCadence, dates: buildDates(nextStartDate, schedule.length, nextCadence) });
   }
 
   function submitDays(): void {
@@ -57,7 +66,12 @@ export function CreateDatesStep({
         </ScreenFooter>
       }
     >
-      <PlanDateList schedule={schedule} dates={dates} currentDate={currentDate} onChange={setDates}>
+      <PlanDateList
+        schedule={schedule}
+        dates={dates}
+        currentDate={currentDate}
+        onChange={(nextDates) => onChange({ cadence, dates: nextDates })}
+      >
         <ListGroup>
           <StartDateRow
             startDate={startDate}

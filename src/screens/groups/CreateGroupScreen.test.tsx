@@ -36,6 +36,15 @@ test.each([
   expect(screen.getByText(expectedProgress)).toBeOnTheScreen();
 });
 
+test('keeps the chosen dates after a return to the first step', async () => {
+  await renderFilledForm();
+  await pressControl('Choose dates');
+  await pressControl('Weekly', 'radio');
+  await pressControl('Back');
+  await pressControl('Choose dates');
+  expect(await screen.findByRole('button', { name: 'Day 2 · Mon, Jan 18, Mark 2' })).toBeOnTheScreen();
+});
+
 test('names the line of a typed passage that is invalid', async () => {
   await renderFilledForm();
   await pressControl('Our own passages', 'radio');

@@ -12,7 +12,7 @@ import { useCreateGroup } from '../../hooks/useGroupActions';
 import { useAreGroupsAvailable } from '../../hooks/useGroups';
 import type { VerseRef } from '../../models/VerseRef';
 import { useSettingsStore } from '../../stores/settingsStore';
-import { CreateDatesStep } from './CreateDatesStep';
+import { CreateDatesStep, type DateValues } from './CreateDatesStep';
 import { DiscardGuard } from './DiscardGuard';
 import { DisplayNameField, GroupTitleField } from './formFields';
 import { GroupsUnavailableScreen } from './GroupsUnavailableScreen';
@@ -28,6 +28,7 @@ function CreateGroupForm(): ReactElement {
   const [title, setTitle] = useState('');
   const [displayName, setDisplayName] = useState(storedName);
   const [scheduleValues, setScheduleValues] = useState(DEFAULT_SCHEDULE_VALUES);
+  const [dateValues, setDateValues] = useState<DateValues>({ cadence: 'daily', dates: [] });
   const [isSubmitted, setIsSubmitted] = useState(false);
   // Set on the second step.
   const [schedule, setSchedule] = useState<VerseRef[][] | null>(null);
@@ -63,6 +64,8 @@ function CreateGroupForm(): ReactElement {
       {schedule ? (
         <CreateDatesStep
           schedule={schedule}
+          values={dateValues}
+          onChange={setDateValues}
           isSubmitting={createGroup.isPending || createGroup.isSuccess}
           onSubmit={(days) => createGroup.mutate({ title, displayName: displayName.trim(), days })}
           onBack={() => setSchedule(null)}

@@ -86,6 +86,8 @@ export function DayThread({
         keyExtractor={({ post }) => post.id}
         getItemType={({ post }) => post.kind}
         ItemSeparatorComponent={null}
+        // An incoming post scrolls the list only while its end is in view.
+        maintainVisibleContentPosition={{ disabled: true, autoscrollToBottomThreshold: 0 }}
         ListHeaderComponent={
           <Stack>
             <GroupStatusNotice group={group} />

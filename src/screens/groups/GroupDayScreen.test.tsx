@@ -1,6 +1,8 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { setUpGroupScreens } from '../../../test/groupApi/setUpGroupScreens';
+import { injectWriteFailure } from '../../../test/injectWriteFailure';
 import { pressControl } from '../../../test/pressControl';
 import { setAppState } from '../../../test/renderScreen';
 import { getGroupService } from '../../services/groups/getGroupService';
@@ -108,6 +110,62 @@ test('restores unsent text after a relaunch', async () => {
   await setAppState('background');
   await fixture.renderGroupScreen('GroupDay');
   expect(await screen.findByDisplayValue('Half a thought')).toBeOnTheScreen();
+});
+
+test('restores unsent text after Back', async () => {
+  await fixture.renderGroupScreen('GroupDetail');
+  await pressControl('Read and talk');
+  await typePost('Half a thought');
+  await pressControl('Back');
+  await pressControl('Read and talk');
+  expect(await screen.findByDisplayValue('Half a thought')).toBeOnTheScreen();
+});
+
+test('keeps text that is typed while the previous post is being queued', async () => {
+  await fixture.renderGroupScreen('GroupDay');
+  await typePost('First');
+  fireEvent.press(screen.getByRole('button', { name: 'Send' }));
+  fireEvent.changeText(screen.getByLabelText('Your post'), 'Second');
+  await screen.findByText('First');
+  await expectOtherPosts([{ text: 'First' }]);
+  expect(screen.getByDisplayValue('Second')).toBeOnTheScreen();
+});
+
+test('queues one post for a double tap on Send', async () => {
+  await fixture.renderGroupScreen('GroupDay');
+  await typePost('Once');
+  const sendButton = screen.getByRole('button', { name: 'Send' });
+  fireEvent.press(sendButton);
+  fireEvent.press(sendButton);
+  await screen.findByText('Once');
+  await act(() => getGroupService(fixture.services).flushQueue());
+  await expectOtherPosts([{ text: 'Once' }]);
+});
+
+test('returns the text to the field when the queue cannot be written', async () => {
+  await fixture.renderGroupScreen('GroupDay');
+  await typePost('Worth keeping');
+  jest.mocked(AsyncStorage.setItem).mockRejectedValueOnce(new Error('Disk full'));
+  await pressControl('Send');
+  await screen.findByText(/couldn’t be saved/);
+  expect(await screen.findByDisplayValue('Worth keeping')).toBeOnTheScreen();
+});
+
+test('keeps unsent text in the field when the group becomes read-only', async () => {
+  await fixture.renderGroupScreen('GroupDay');
+  await typePost('Half a thought');
+  await setAppState('background');
+  fixture.server.setFault({ status: 403 });
+  await setAppState('active');
+  await screen.findByText('You’re no longer in this group');
+  expect(screen.getByDisplayValue('Half a thought')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Send' })).toBeDisabled();
+});
+
+test('reports a first poll that cannot be stored', async () => {
+  await injectWriteFailure(fixture.services.journalDatabase, 'group_posts');
+  await renderWithOtherPost('Just read it');
+  expect(await screen.findByText('This page couldn’t be refreshed.')).toBeOnTheScreen();
 });
 
 test('says by how much a post is too long, and does not send it', async () => {

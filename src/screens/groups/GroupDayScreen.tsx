@@ -7,7 +7,12 @@ import { ScrollContent } from '../../components/ScrollContent';
 import type { ThreadRow } from '../../domain/groups/buildThreadRows';
 import { getGroupTitle, getMemberName } from '../../domain/groups/groupMessages';
 import { canParticipate } from '../../domain/groups/groupRules';
-import { useAreGroupsAvailable, useGroupDraft, useGroupThread } from '../../hooks/useGroups';
+import {
+  useAreGroupsAvailable,
+  useGroupDraft,
+  useGroupThread,
+  useHasGroupDraft,
+} from '../../hooks/useGroups';
 import type { Group, GroupDayKey } from '../../models/Group';
 import type { ScreenProps } from '../../models/routes/RootStackParams';
 import { DayThread } from './DayThread';
@@ -38,23 +43,29 @@ function GroupDay({ dayKey }: { dayKey: GroupDayKey }): ReactElement {
   const [postLimit, setPostLimit] = useState(POST_PAGE_SIZE);
   const [composerMode, setComposerMode] = useState<ComposerMode | null>(null);
   const [sentPostId, setSentPostId] = useState<string | null>(null);
-  const composer = (
-    <ComposerFooter
-      day={dayKey}
-      mode={composerMode}
-      onModeChange={setComposerMode}
-      onPosted={setSentPostId}
-    />
-  );
+  const hasDraft = useHasGroupDraft(dayKey);
 
   return (
     <GroupQueryScreen query={useGroupThread(dayKey, postLimit)}>
       {({ group, thread }) => {
         const day = group.days[dayKey.dayIndex];
+        const canSend = areGroupsAvailable && canParticipate(group);
         return (
           <Screen
             header={<ScreenHeader title={getGroupTitle(group)} actions={<InviteButton group={group} />} />}
-            footer={day && areGroupsAvailable && canParticipate(group) ? composer : null}
+            footer={
+              // A draft stays within reach after the group becomes read-only.
+              day &&
+              (canSend || hasDraft) && (
+                <ComposerFooter
+                  day={dayKey}
+                  canSend={canSend}
+                  mode={composerMode}
+                  onModeChange={setComposerMode}
+                  onPosted={setSentPostId}
+                />
+              )
+            }
           >
             {day ? (
               <DayThread

@@ -1,9 +1,12 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { setStringAsync } from 'expo-clipboard';
 
 import { setUpGroupScreens } from '../../../test/groupApi/setUpGroupScreens';
 import { pickDateTime } from '../../../test/pickDateTime';
 import { pressControl } from '../../../test/pressControl';
 import { getGroupService } from '../../services/groups/getGroupService';
+
+jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
 
 describe('as the creator', () => {
   const fixture = setUpGroupScreens('creator');
@@ -25,6 +28,14 @@ describe('as the creator', () => {
     expect(fixture.services.fileService.sharedTexts).toEqual([
       expect.stringContaining(`sheaf://join/${fixture.ownGroup.code}`),
     ]);
+  });
+
+  test('copies the code', async () => {
+    await fixture.renderGroupScreen('GroupDetail');
+    await pressControl(/^Invite with code/);
+    await pressControl('Copy code');
+    await screen.findByText('Code copied');
+    expect(jest.mocked(setStringAsync).mock.lastCall).toEqual([fixture.ownGroup.code]);
   });
 
   test('edits the title and moves a day with those after it', async () => {

@@ -1,17 +1,15 @@
-import type { FlashListRef } from '@shopify/flash-list';
-import { useRef, useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
 import { EmptyState } from '../../components/EmptyState';
-import { FloatingButton } from '../../components/FloatingButton';
+import { DayList } from '../../components/plans/DayList';
 import { Screen } from '../../components/Screen';
 import { HeaderButton, ScreenHeader } from '../../components/ScreenHeader';
-import { ScreenList } from '../../components/ScreenList';
 import { getGroupTitle } from '../../domain/groups/groupMessages';
 import { canParticipate, findGroupCurrentDay } from '../../domain/groups/groupRules';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useCurrentDate } from '../../hooks/useCurrentDate';
 import { useGroupOverview } from '../../hooks/useGroups';
-import type { Group, GroupDayActivity, GroupPlanDay } from '../../models/Group';
+import type { Group, GroupDayActivity } from '../../models/Group';
 import type { ScreenProps } from '../../models/routes/RootStackParams';
 import { GroupDayRow } from './GroupDayRow';
 import { GroupQueryScreen } from './GroupQueryScreen';
@@ -23,9 +21,6 @@ function GroupDetail({ group, activity }: { group: Group; activity: GroupDayActi
   const navigation = useAppNavigation();
   const currentDate = useCurrentDate();
   const markDayRead = useMarkGroupDayRead(group.id);
-  const listRef = useRef<FlashListRef<GroupPlanDay>>(null);
-  const [visibleIndexes, setVisibleIndexes] = useState<number[]>([]);
-  const currentIndex = findGroupCurrentDay(group, currentDate)?.index ?? 0;
 
   const headerActions = (
     <>
@@ -40,14 +35,10 @@ function GroupDetail({ group, activity }: { group: Group; activity: GroupDayActi
 
   return (
     <Screen header={<ScreenHeader title={getGroupTitle(group)} actions={headerActions} />}>
-      <ScreenList
-        ref={listRef}
-        data={group.days}
-        keyExtractor={(day) => String(day.index)}
-        hasFloatingButton
-        onViewableItemsChanged={({ viewableItems }) =>
-          setVisibleIndexes(viewableItems.map(({ item }) => item.index))
-        }
+      <DayList
+        days={group.days}
+        currentDay={findGroupCurrentDay(group, currentDate)}
+        currentDate={currentDate}
         ListHeaderComponent={<GroupSummary group={group} currentDate={currentDate} />}
         ListEmptyComponent={
           <EmptyState
@@ -70,14 +61,6 @@ function GroupDetail({ group, activity }: { group: Group; activity: GroupDayActi
           );
         }}
       />
-      {visibleIndexes.length > 0 && !visibleIndexes.includes(currentIndex) && (
-        <FloatingButton
-          label={group.days[currentIndex]?.date === currentDate ? 'Today' : `Day ${currentIndex + 1}`}
-          accessibilityLabel="Jump to the current day"
-          icon="calendar"
-          onPress={() => void listRef.current?.scrollToIndex({ index: currentIndex, viewPosition: 0.5 })}
-        />
-      )}
     </Screen>
   );
 }

@@ -26,7 +26,9 @@ function GroupOptions({ group }: { group: Group }): ReactElement {
   const { id: groupId, members, ownMemberId } = group;
 
   return (
-    <Screen header={<ScreenHeader title="Group options" actions={<InviteButton group={group} />} />}>
+    <Screen
+      header={<ScreenHeader title="Group options" actions={<InviteButton group={group} isCompact />} />}
+    >
       <ScrollContent>
         <GroupStatusNotice group={group} />
         {members.length > 0 && (

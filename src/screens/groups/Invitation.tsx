@@ -16,10 +16,11 @@ import type { Group } from '../../models/Group';
 interface InvitationProps {
   title: string;
   code: string;
+  onCopy?(): void;
 }
 
 /** The group's code, with the buttons that pass it on. */
-export function Invitation({ title, code }: InvitationProps): ReactElement {
+export function Invitation({ title, code, onCopy }: InvitationProps): ReactElement {
   const { copyText, shareText } = useShareText();
   return (
     <Stack>
@@ -45,7 +46,10 @@ export function Invitation({ title, code }: InvitationProps): ReactElement {
             icon: 'copy',
             variant: 'tonal',
             size: 'small',
-            onPress: () => copyText(code, 'Code copied'),
+            onPress() {
+              copyText(code, 'Code copied');
+              onCopy?.();
+            },
           },
           {
             label: 'Share',
@@ -61,7 +65,7 @@ export function Invitation({ title, code }: InvitationProps): ReactElement {
 
 interface InviteButtonProps {
   group: Group;
-  /** An icon in place of the code, for a header that holds another button. */
+  /** An icon in place of the code, for a header with a long title or another button. */
   isCompact?: boolean;
 }
 
@@ -89,7 +93,8 @@ export function InviteButton({
       )}
       {isOpen && (
         <Sheet title="Invite your group" subtitle={title} onClose={() => setIsOpen(false)}>
-          <Invitation title={title} code={code} />
+          {/* A screen reader cannot reach the confirmation while the modal sheet is open. */}
+          <Invitation title={title} code={code} onCopy={() => setIsOpen(false)} />
         </Sheet>
       )}
     </>

@@ -12,11 +12,10 @@ import { RADIUS, SIZES, SPACING } from '../../constants/dimensions';
 import { TEXT_VARIANTS } from '../../constants/typography';
 import { getTextError } from '../../domain/groups/groupMessages';
 import { createThemedStyles } from '../../hooks/createThemedStyles';
-import { useDraftAutosave } from '../../hooks/useDraftAutosave';
 import { useAddGroupPost } from '../../hooks/useGroupActions';
-import { useSaveGroupDraft } from '../../hooks/useGroups';
 import type { GroupDayKey } from '../../models/Group';
 import { EncouragementSheet } from './EncouragementSheet';
+import { usePostDraft } from './usePostDraft';
 
 const MAX_INPUT_HEIGHT = 132;
 
@@ -28,6 +27,7 @@ export type ComposerMode =
 interface PostComposerProps {
   day: GroupDayKey;
   initialText: string;
+  canSend: boolean;
   mode: ComposerMode | null;
   onModeChange(mode: ComposerMode | null): void;
   onPosted(postId: string): void;
@@ -36,16 +36,15 @@ interface PostComposerProps {
 export function PostComposer({
   day,
   initialText,
+  canSend,
   mode,
   onModeChange,
   onPosted,
 }: PostComposerProps): ReactElement {
   const styles = useStyles();
   const inputRef = useRef<TextInput>(null);
-  const autosave = useDraftAutosave();
-  const saveDraft = useSaveGroupDraft(day);
+  const { text, autosave, changeText, submitText } = usePostDraft(day, initialText);
   const addPost = useAddGroupPost(day);
-  const [text, setText] = useState(initialText);
   const [isEncouraging, setIsEncouraging] = useState(false);
   const textError = getTextError(text, MAX_POST_LENGTH);
 
@@ -53,23 +52,14 @@ export function PostComposer({
     if (mode) inputRef.current?.focus();
   }, [mode]);
 
-  function changeText(nextText: string): void {
-    setText(nextText);
-    autosave.scheduleWrite(() => saveDraft(nextText));
-  }
-
-  function sendText(): void {
-    addPost.mutate(
-      { kind: mode?.kind ?? 'comment', parentId: mode?.parentId, text },
-      {
-        onSuccess(postId) {
-          changeText('');
-          void autosave.flushWrite();
-          onModeChange(null);
-          onPosted(postId);
-        },
-      },
-    );
+  async function sendText(sentText: string): Promise<void> {
+    const postId = await addPost.mutateAsync({
+      kind: mode?.kind ?? 'comment',
+      parentId: mode?.parentId,
+      text: sentText,
+    });
+    onModeChange(null);
+    onPosted(postId);
   }
 
   return (
@@ -97,6 +87,7 @@ export function PostComposer({
           label="Send encouragement"
           color="accent"
           background="accentContainer"
+          isDisabled={!canSend}
           onPress={() => setIsEncouraging(true)}
         />
         <AppTextInput
@@ -113,8 +104,8 @@ export function PostComposer({
           label="Send"
           color="onPrimary"
           background="primary"
-          isDisabled={!text.trim() || textError !== null || addPost.isPending}
-          onPress={sendText}
+          isDisabled={!canSend || !text.trim() || textError !== null}
+          onPress={() => void submitText(sendText)}
         />
       </Row>
       {isEncouraging && (
