@@ -3,6 +3,7 @@ import path from 'node:path';
 
 import Database from 'better-sqlite3';
 
+import { SCRIPTURE_TABLES } from '../src/database/bible/scriptureTables';
 import { HYPHEN_MODES, tokenizeVerse } from '../src/domain/bible/tokenizeVerse';
 import { toVerseId } from '../src/domain/bible/verseIds';
 import type { BibleVersion } from '../src/models/BibleVersion';
@@ -12,56 +13,67 @@ import type { SourceVerse } from './sword/parseSwordBible';
 
 const OUTPUT_PATH = path.join(__dirname, '..', 'assets', 'scripture.db');
 
-const SCHEMA_SQL = `
-  -- spans is a JSON array of [style, startIndex, endIndex]; headings is a JSON array of VerseHeading.
-  CREATE TABLE bible_verses (
-    version TEXT NOT NULL,
-    book INTEGER NOT NULL,
-    chapter INTEGER NOT NULL,
-    verse INTEGER NOT NULL,
-    text TEXT NOT NULL,
-    starts_paragraph INTEGER NOT NULL,
-    spans TEXT,
-    headings TEXT,
-    PRIMARY KEY (version, book, chapter, verse)
-  ) STRICT, WITHOUT ROWID;
-`;
+// FTS5 seeks page by page, so pages below its default of 4,050 bytes speed up phrases with a frequent word.
+const INDEX_PAGE_SIZE = 500;
 
 function toJsonOrNull(items: unknown[]): string | null {
   return items.length > 0 ? JSON.stringify(items) : null;
 }
 
-function insertVerses(database: Database.Database, version: BibleVersion, verses: SourceVerse[]): void {
-  const insertVerse = database.prepare('INSERT INTO bible_verses VALUES (?, ?, ?, ?, ?, ?, ?, ?)');
-  for (const { book, chapter, verse, text, startsParagraph, spans, headings } of verses) {
-    const spanTuples = spans.map((span) => [span.style, span.startIndex, span.endIndex]);
+function createVerseTable(database: Database.Database, version: BibleVersion, verses: SourceVerse[]): void {
+  const tableName = SCRIPTURE_TABLES[version].verses;
+  database.exec(`
+    CREATE TABLE ${tableName} (
+      id INTEGER PRIMARY KEY,
+      text TEXT NOT NULL,
+      spans TEXT,
+      headings TEXT,
+      starts_paragraph INTEGER NOT NULL
+    ) STRICT
+  `);
+  const insertVerse = database.prepare(`INSERT INTO ${tableName} VALUES (?, ?, ?, ?, ?)`);
+  for (const verse of verses) {
     insertVerse.run(
-      version,
-      book,
-      chapter,
-      verse,
-      text,
-      Number(startsParagraph),
-      toJsonOrNull(spanTuples),
-      toJsonOrNull(headings),
+      toVerseId(verse, verse.verse),
+      verse.text,
+      toJsonOrNull(verse.spans.map((span) => [span.style, span.startIndex, span.endIndex])),
+      toJsonOrNull(verse.headings),
+      Number(verse.startsParagraph),
     );
   }
 }
 
 /** One index per version, keyed by verse ID: a count needs no join, and a scope is a rowid range. */
 function createSearchIndex(database: Database.Database, version: BibleVersion, verses: SourceVerse[]): void {
-  const tableName = `${version.toLowerCase()}_search`;
+  const { index, terms } = SCRIPTURE_TABLES[version];
   database.exec(`
-    CREATE VIRTUAL TABLE ${tableName} USING fts5(
+    CREATE VIRTUAL TABLE ${index} USING fts5(
       terms, content = '', columnsize = 0, tokenize = "ascii tokenchars ''''"
-    )
+    );
+    INSERT INTO ${index} (${index}, rank) VALUES ('pgsz', ${INDEX_PAGE_SIZE});
   `);
-  const insertTerms = database.prepare(`INSERT INTO ${tableName} (rowid, terms) VALUES (?, ?)`);
+  const insertTerms = database.prepare(`INSERT INTO ${index} (rowid, terms) VALUES (?, ?)`);
   for (const verse of verses) {
-    const terms = tokenizeVerse(verse.text, HYPHEN_MODES[version]).map((token) => token.term);
-    insertTerms.run(BigInt(toVerseId(verse, verse.verse)), terms.join(' '));
+    const verseTerms = tokenizeVerse(verse.text, HYPHEN_MODES[version]).map((token) => token.term);
+    insertTerms.run(BigInt(toVerseId(verse, verse.verse)), verseTerms.join(' '));
   }
-  database.exec(`INSERT INTO ${tableName} (${tableName}) VALUES ('optimize')`);
+  // FTS5 does not store document frequencies: fts5vocab counts a term's postings on each read.
+  database.exec(`
+    INSERT INTO ${index} (${index}) VALUES ('optimize');
+    CREATE VIRTUAL TABLE temp.${index}_vocabulary USING fts5vocab(main, ${index}, row);
+    CREATE TABLE ${terms} (term TEXT PRIMARY KEY, verse_count INTEGER NOT NULL) STRICT, WITHOUT ROWID;
+    INSERT INTO ${terms} SELECT term, doc FROM ${index}_vocabulary;
+  `);
+}
+
+function createVerseView(database: Database.Database): void {
+  const selects = Object.entries(SCRIPTURE_TABLES).map(
+    ([version, { verses }]) => `
+      SELECT '${version}' AS version, id / 1000000 AS book, id / 1000 % 1000 AS chapter, id % 1000 AS verse,
+             text, spans, headings, starts_paragraph
+      FROM ${verses}`,
+  );
+  database.exec(`CREATE VIEW bible_verses AS ${selects.join(' UNION ALL ')}`);
 }
 
 function buildScriptureDatabase(): void {
@@ -71,12 +83,12 @@ function buildScriptureDatabase(): void {
   ];
   const database = new Database(':memory:');
   database.transaction(() => {
-    database.exec(SCHEMA_SQL);
     for (const [version, verses] of sources) {
-      insertVerses(database, version, verses);
+      createVerseTable(database, version, verses);
       createSearchIndex(database, version, verses);
       console.log(`${version}: ${verses.length} verses`);
     }
+    createVerseView(database);
   })();
   rmSync(OUTPUT_PATH, { force: true });
   database.prepare('VACUUM INTO ?').run(OUTPUT_PATH);

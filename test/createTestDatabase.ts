@@ -23,12 +23,20 @@ export async function openTestConnection(
   const toBinding = (params: SqlParams): unknown =>
     Array.isArray(params) ? params : Object.assign(Object.create(null), params);
 
+  // Prepares a read-only database's queries once, as createReadOnlyExpoConnection does.
+  const statements = new Map<string, Database.Statement>();
+  function prepareQuery(sql: string): Database.Statement {
+    const statement = statements.get(sql) ?? driver.prepare(sql);
+    if (driver.readonly) statements.set(sql, statement);
+    return statement;
+  }
+
   return {
     execute: (sql) => callDriver(() => void driver.exec(sql)),
     run: (sql, params = []) =>
       callDriver(() => ({ changeCount: driver.prepare(sql).run(toBinding(params)).changes })),
     getAll: <Row>(sql: string, params: SqlParams = []) =>
-      callDriver(() => [...driver.prepare(sql).all(toBinding(params))] as Row[]),
+      callDriver(() => [...prepareQuery(sql).all(toBinding(params))] as Row[]),
   };
 }
 

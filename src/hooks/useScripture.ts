@@ -12,16 +12,11 @@ import {
   type ScriptureRepository,
 } from '../database/bible/createScriptureRepository';
 import { createPassage } from '../domain/bible/createPassage';
-import type { VerseMatch, BibleVerse, Passage } from '../models/BibleVerse';
+import type { BibleVerse, CountedMatches, Passage, VerseMatch } from '../models/BibleVerse';
 import type { BibleVersion } from '../models/BibleVersion';
 import type { VerseRef } from '../models/VerseRef';
 import { useSettingsStore } from '../stores/settingsStore';
 import { useServices } from './useServices';
-
-interface VerseSearchResults {
-  matchCount: number;
-  results: VerseMatch[];
-}
 
 export function useScriptureRepository(): ScriptureRepository {
   return createScriptureRepository(useServices().scriptureDatabase);
@@ -52,16 +47,16 @@ export function usePassage(refs: readonly VerseRef[]): UseQueryResult<Passage> {
   });
 }
 
-export function useVerseSearch(search: VerseSearch): UseInfiniteQueryResult<VerseSearchResults> {
+export function useVerseSearch(search: VerseSearch): UseInfiniteQueryResult<CountedMatches> {
   const repository = useScriptureRepository();
   return useInfiniteQuery({
-    queryKey: ['bibleSearch', search],
+    queryKey: ['verseSearch', search],
     initialPageParam: null as VerseMatch | null,
-    queryFn: async ({ pageParam: previousResult }): Promise<VerseSearchResults> => ({
+    queryFn: async ({ pageParam: previousResult }): Promise<CountedMatches> =>
       // Only the first page's count is read.
-      matchCount: previousResult ? 0 : await repository.countMatches(search),
-      results: await repository.searchVerses(search, previousResult ?? undefined),
-    }),
+      previousResult
+        ? { matchCount: 0, results: await repository.searchVerses(search, previousResult) }
+        : repository.searchWithCount(search),
     getNextPageParam: ({ results }) => results[SEARCH_PAGE_SIZE - 1],
     select: ({ pages }) => ({
       matchCount: pages[0]?.matchCount ?? 0,

@@ -45,6 +45,11 @@ export interface BookRange {
 
 export type VerseMatch = Pick<BibleVerse, 'version' | 'book' | 'chapter' | 'verse' | 'text' | 'spans'>;
 
+export interface CountedMatches {
+  matchCount: number;
+  results: VerseMatch[];
+}
+
 export type StyledText = Pick<BibleVerse, 'text' | 'spans'>;
 
 /** Verses joined into one paragraph. `text` is empty when `version` omits all of them. */

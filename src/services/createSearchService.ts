@@ -101,9 +101,9 @@ export function createSearchService(
     const { speakers, theme, dates } = request.filters;
     if (speakers || theme || dates) return { kind: 'verse', totalCount: 0, results: [] };
     const { bible } = toSearches(request);
-    const verses = (await scripture.searchVerses(bible)).slice(0, GROUP_PREVIEW_COUNT);
-    const results = verses.map((verse) => toVerseResult('verse', verse, bible));
-    return { kind: 'verse', totalCount: await scripture.countMatches(bible), results };
+    const { matchCount, results: verses } = await scripture.searchWithCount(bible);
+    const results = verses.slice(0, GROUP_PREVIEW_COUNT).map((verse) => toVerseResult('verse', verse, bible));
+    return { kind: 'verse', totalCount: matchCount, results };
   }
 
   return {

@@ -8,7 +8,8 @@ import type { BookRange } from '../../models/BibleVerse';
 import type { BibleVersion } from '../../models/BibleVersion';
 import { createScriptureRepository, type VerseSearch } from './createScriptureRepository';
 
-const repository = createScriptureRepository(openAssetDatabase('scripture.db'));
+const database = openAssetDatabase('scripture.db');
+const repository = createScriptureRepository(database);
 const WHOLE_BIBLE = { firstBook: 1, lastBook: 66 };
 
 function buildSearch(
@@ -19,8 +20,8 @@ function buildSearch(
   return { version, clauses: parseBibleQuery(query), books };
 }
 
-function countMatches(...searchArguments: Parameters<typeof buildSearch>): Promise<number> {
-  return repository.countMatches(buildSearch(...searchArguments));
+async function countMatches(...searchArguments: Parameters<typeof buildSearch>): Promise<number> {
+  return (await repository.searchWithCount(buildSearch(...searchArguments))).matchCount;
 }
 
 describe('getVerses', () => {
@@ -74,6 +75,23 @@ describe('search', () => {
     expect(results.map(({ text }) => text)).toContainEqual(expect.stringContaining(expectedText));
   });
 
+  test.each([
+    ['God', 'KJV', /\bgod\b(?!-)/i],
+    ["LORD's", 'KJV', /\blord’s\b/i],
+    ['"the LORD\'s passover"', 'KJV', /\bthe lord’s passover\b/i],
+    ['"king\'s house"', 'KJV', /\bking’s house\b/i],
+    ['"son of man"', 'KJV', /\bson of man\b/i],
+    ['bless*', 'WEB', /\bbless/i],
+    ['Yahweh', 'WEB', /\byahweh\b/i],
+    ['xylophone', 'KJV', /\bxylophone\b/i],
+  ] as const)('the count of %s in the %s equals that of a scan', async (query, version, pattern) => {
+    const verses = await database.getAll<{ text: string }>(
+      'SELECT text FROM bible_verses WHERE version = ?',
+      [version],
+    );
+    expect(await countMatches(query, version)).toBe(verses.filter(({ text }) => pattern.test(text)).length);
+  });
+
   test('requires every word', async () => {
     const results = await repository.searchVerses(buildSearch('faith hope charity'));
     expect(results).toEqual([expect.objectContaining({ book: 46, chapter: 13, verse: 13 })]);
@@ -122,6 +140,14 @@ describe('search', () => {
     expect([firstPage.length, locations.length, new Set(locations).size]).toEqual([50, 63, 63]);
   });
 
+  test.each(['a', '"', "'s", 'a-', '"a" ', 'the* ', "lord's "])(
+    'accepts %j repeated 100,000 times',
+    async (fragment) => {
+      const { matchCount, results } = await repository.searchWithCount(buildSearch(fragment.repeat(100_000)));
+      expect(results).toHaveLength(Math.min(matchCount, 50));
+    },
+  );
+
   test('returns only results with a marked match, for arbitrary input', async () => {
     const fragments = [
       '"',
@@ -148,7 +174,7 @@ describe('search', () => {
     await fc.assert(
       fc.asyncProperty(queries, fc.constantFrom('KJV', 'WEB'), async (query, version) => {
         const search = buildSearch(query, version);
-        const results = await repository.searchVerses(search);
+        const { results } = await repository.searchWithCount(search);
         expect(results.filter((result) => findQueryMatches(result, search.clauses).length === 0)).toEqual([]);
       }),
       { numRuns: 500 },

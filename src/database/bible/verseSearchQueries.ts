@@ -1,10 +1,12 @@
 import { BOOKS } from '../../data/books';
 import type { SqlDatabase, SqlValue } from '../../device/SqlDatabase';
+import { findSoleTerm, toMatchExpression } from '../../domain/bible/toMatchExpression';
 import type { QueryClause } from '../../domain/bible/parseBibleQuery';
-import { toVerseId } from '../../domain/bible/verseIds';
-import type { VerseMatch, BookRange } from '../../models/BibleVerse';
+import { parseVerseId, toVerseId } from '../../domain/bible/verseIds';
+import type { BookRange, CountedMatches, VerseMatch } from '../../models/BibleVerse';
 import type { BibleVersion } from '../../models/BibleVersion';
 import { parseSpans } from './parseSpans';
+import { SCRIPTURE_TABLES } from './scriptureTables';
 
 export interface VerseSearch {
   version: BibleVersion;
@@ -17,82 +19,68 @@ interface VerseIdFilter {
   ids?: number[];
 }
 
-type ResultTuple = [book: number, chapter: number, verse: number, text: string, spans: string | null];
+type ResultTuple = [id: number, text: string, spans: string | null];
 
 export const SEARCH_PAGE_SIZE = 50;
 
-const SEARCH_TABLES: Record<BibleVersion, string> = { KJV: 'kjv_search', WEB: 'web_search' };
+/** A FROM and WHERE clause. Some drivers bind every number as a float, and FTS5 seeks only to an integer rowid. */
+function selectMatchesAfter(version: BibleVersion, afterIdSql: string): string {
+  return `${SCRIPTURE_TABLES[version].index}(:match)
+    WHERE rowid > CAST(${afterIdSql} AS INTEGER) AND rowid < CAST(:beforeId AS INTEGER)`;
+}
 
-/** Terms hold only letters, digits and apostrophes, so quoting them leaves no FTS5 syntax. */
-function toMatchExpression(clauses: QueryClause[]): string {
-  return clauses
-    .map(({ alternatives, isPrefix }) =>
-      alternatives.map((terms) => `"${terms.join(' ')}"${isPrefix ? '*' : ''}`).join(' OR '),
+/** The page is one JSON value, which crosses the driver faster than 50 rows. CROSS JOIN keeps its order. */
+function selectPage(version: BibleVersion, condition = ''): string {
+  return `
+    SELECT json_group_array(json_array(id, text, spans)) AS page, count(*) AS rowCount, max(id) AS lastId
+    FROM (
+      SELECT rowid AS id FROM ${selectMatchesAfter(version, ':afterId')} ${condition}
+      ORDER BY rowid LIMIT ${SEARCH_PAGE_SIZE}
     )
-    .map((clause) => `(${clause})`)
-    .join(' AND ');
+    CROSS JOIN ${SCRIPTURE_TABLES[version].verses} USING (id)`;
 }
 
-/** A FROM and WHERE clause. It omits a bound that excludes nothing, since SQLite would test it on every match. */
-function buildMatchSource(
-  { version, clauses, books }: VerseSearch,
-  { afterId, ids }: VerseIdFilter = {},
-): { sql: string; params: SqlValue[] } {
-  const source = {
-    sql: `${SEARCH_TABLES[version]}(?) WHERE TRUE`,
-    params: [toMatchExpression(clauses)] as SqlValue[],
+function toMatchParams({ clauses, books }: VerseSearch, afterId?: number): Record<string, SqlValue> {
+  return {
+    match: toMatchExpression(clauses),
+    afterId: afterId ?? toVerseId({ book: books.firstBook, chapter: 0 }, 0),
+    beforeId: toVerseId({ book: books.lastBook + 1, chapter: 0 }, 0),
   };
-  function addCondition(condition: string, value: SqlValue): void {
-    source.sql += ` AND ${condition}`;
-    source.params.push(value);
-  }
-
-  // Some drivers bind every number as a float, and FTS5 seeks only to an integer rowid.
-  if (afterId !== undefined || books.firstBook > 1) {
-    addCondition(
-      'rowid > CAST(? AS INTEGER)',
-      afterId ?? toVerseId({ book: books.firstBook, chapter: 0 }, 0),
-    );
-  }
-  if (books.lastBook < BOOKS.length) {
-    addCondition('rowid < CAST(? AS INTEGER)', toVerseId({ book: books.lastBook + 1, chapter: 0 }, 0));
-  }
-  // The unary plus stops SQLite from running the full-text query once per ID.
-  if (ids) addCondition('+rowid IN (SELECT value FROM json_each(?))', JSON.stringify(ids));
-  return source;
 }
 
-export async function queryMatchCount(database: SqlDatabase, search: VerseSearch): Promise<number> {
-  if (search.clauses.length === 0) return 0;
-  const { sql, params } = buildMatchSource(search);
-  const row = await database.getFirst<{ matchCount: number }>(
-    `SELECT count(*) AS matchCount FROM ${sql}`,
-    params,
+function parsePage(version: BibleVersion, page = '[]'): VerseMatch[] {
+  return (JSON.parse(page) as ResultTuple[]).map(([id, text, spans]) => {
+    const { book, chapter, verse } = parseVerseId(id);
+    return { version, book, chapter, verse, text, spans: parseSpans(spans) };
+  });
+}
+
+/** Reads each match at most once: the count resumes after the page, or is a single term's document frequency. */
+export async function queryCountedPage(database: SqlDatabase, search: VerseSearch): Promise<CountedMatches> {
+  const { version, clauses, books } = search;
+  if (clauses.length === 0) return { matchCount: 0, results: [] };
+  const term = books.firstBook === 1 && books.lastBook === BOOKS.length && findSoleTerm(clauses);
+  const countSql = term
+    ? `(SELECT verse_count FROM ${SCRIPTURE_TABLES[version].terms} WHERE term = :term)`
+    : `rowCount + (SELECT count(*) FROM ${selectMatchesAfter(version, 'lastId')})`;
+  const row = await database.getFirst<{ matchCount: number; page: string }>(
+    `SELECT page, iif(rowCount < ${SEARCH_PAGE_SIZE}, rowCount, ${countSql}) AS matchCount
+     FROM (${selectPage(version)})`,
+    { ...toMatchParams(search), ...(term && { term }) },
   );
-  return row?.matchCount ?? 0;
+  return { matchCount: row?.matchCount ?? 0, results: parsePage(version, row?.page) };
 }
 
 export async function queryMatchPage(
   database: SqlDatabase,
   search: VerseSearch,
-  filter: VerseIdFilter,
+  { afterId, ids }: VerseIdFilter,
 ): Promise<VerseMatch[]> {
   if (search.clauses.length === 0) return [];
-  const { sql, params } = buildMatchSource(search, filter);
-  // One JSON value crosses the driver faster than 50 rows. CROSS JOIN keeps the subquery's order.
+  // The unary plus stops SQLite from running the full-text query once per ID.
   const row = await database.getFirst<{ page: string }>(
-    `SELECT json_group_array(json_array(book, chapter, verse, text, spans)) AS page
-     FROM (SELECT rowid AS id FROM ${sql} ORDER BY rowid LIMIT ${SEARCH_PAGE_SIZE})
-     CROSS JOIN bible_verses
-       ON version = ? AND book = id / 1000000 AND chapter = id / 1000 % 1000 AND verse = id % 1000`,
-    [...params, search.version],
+    selectPage(search.version, ids && 'AND +rowid IN (SELECT value FROM json_each(:ids))'),
+    { ...toMatchParams(search, afterId), ...(ids && { ids: JSON.stringify(ids) }) },
   );
-  return (JSON.parse(row?.page ?? '[]') as ResultTuple[]).map(([book, chapter, verse, text, spans]) => ({
-    version: search.version,
-    book,
-    chapter,
-    verse,
-    text,
-    spans: parseSpans(spans),
-  }));
+  return parsePage(search.version, row?.page);
 }

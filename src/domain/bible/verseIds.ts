@@ -4,3 +4,11 @@ import type { ChapterRef } from '../../models/VerseRef';
 export function toVerseId({ book, chapter }: ChapterRef, verse: number): number {
   return book * 1_000_000 + chapter * 1_000 + verse;
 }
+
+export function parseVerseId(verseId: number): ChapterRef & { verse: number } {
+  return {
+    book: Math.floor(verseId / 1_000_000),
+    chapter: Math.floor(verseId / 1_000) % 1_000,
+    verse: verseId % 1_000,
+  };
+}
