@@ -13,6 +13,7 @@ import { createWordResolver } from './lexicon/createWordResolver';
 import { parseNave } from './lexicon/parseNave';
 import { parseStrongs } from './lexicon/parseStrongs';
 import { parseWebster } from './lexicon/parseWebster';
+import { replaceDatedTerms } from './lexicon/replaceDatedTerms';
 import { writeLexiconDatabase } from './lexicon/writeLexiconDatabase';
 import { readKjvVerses } from './scripture/readKjvVerses';
 import type { SourceVerse } from './sword/parseSwordBible';
@@ -22,12 +23,13 @@ const OUTPUT_PATH = path.join(__dirname, '..', 'assets', 'lexicon.db');
 const GREEK_PATH = 'greek/StrongsGreekDictionaryXML_1.4/strongsgreek.xml';
 const HEBREW_PATH = 'hebrew/StrongHebrewG.xml';
 
-function listTaggedPhrases(verse: SourceVerse, knownIds: Set<StrongId>): TaggedPhrase[] {
-  return verse.taggedWords.flatMap(({ strongIds, startIndex, endIndex }) =>
-    strongIds
-      .filter((strongId) => knownIds.has(strongId))
-      .map((strongId) => ({ strongId, phrase: verse.text.slice(startIndex, endIndex) })),
-  );
+function listTaggedPhrases({ text, taggedWords }: SourceVerse, knownIds: Set<StrongId>): TaggedPhrase[] {
+  return taggedWords.flatMap(({ strongIds, startIndex, endIndex }, index) => {
+    // A few tags close before their word's last letter: "afrai" in Luke 8:25.
+    const untaggedText = text.slice(endIndex, taggedWords[index + 1]?.startIndex);
+    const phrase = text.slice(startIndex, endIndex) + (/^\p{L}+/u.exec(untaggedText)?.[0] ?? '');
+    return strongIds.filter((strongId) => knownIds.has(strongId)).map((strongId) => ({ strongId, phrase }));
+  });
 }
 
 /** `word` is in capitals. It keeps its first one where the KJV mostly capitalises it. */
@@ -37,7 +39,7 @@ function recaseWord(word: string, kjvWords: Map<string, KjvWord>): string {
   return isProperNoun ? word.charAt(0) + word.slice(1).toLowerCase() : word.toLowerCase();
 }
 
-function correctTypos(dictionary: Dictionary, correctText: (text: string) => string): void {
+function rewriteTexts(dictionary: Dictionary, correctText: (text: string) => string): void {
   for (const entry of dictionary.entries.values()) {
     entry.summary = correctText(entry.summary);
     entry.senses = entry.senses.map((sense) => ({ ...sense, text: correctText(sense.text) }));
@@ -73,7 +75,8 @@ function buildLexiconDatabase(strongsDirectory: string, websterDirectory: string
         .filter((form) => form.inflection !== 'spelling')
         .map((form) => form.key),
     ].some((key) => getArticles(key).length > 0);
-  correctTypos(dictionary, createTypoCorrector(websterText, isWord));
+  const correctTypos = createTypoCorrector(websterText, isWord);
+  rewriteTexts(dictionary, (text) => replaceDatedTerms(correctTypos(text)));
   writeLexiconDatabase(OUTPUT_PATH, { lexicon, phrasesByVerseId, dictionary });
   console.log(`${lexicon.length} lexicon entries, ${dictionary.entries.size} dictionary entries`);
 }

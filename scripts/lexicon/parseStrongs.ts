@@ -1,4 +1,5 @@
 import type { LexiconEntry, StrongId, WordClass } from '../../src/models/Lexicon';
+import { replaceDatedTerms } from './replaceDatedTerms';
 
 export interface StrongsEntry extends Omit<LexiconEntry, 'gloss' | 'renderings' | 'verseCount'> {
   /** Strong's own list of the KJV's translations. */
@@ -120,7 +121,7 @@ function parseHebrewEntries(xml: string): Omit<StrongsEntry, 'rootIds'>[] {
 }
 
 function toSentence(text: string): string {
-  const trimmedText = text.replace(/^[\s;,.:]+|[\s;,.:]+$/g, '');
+  const trimmedText = replaceDatedTerms(text).replace(/^[\s;,.:]+|[\s;,.:]+$/g, '');
   if (trimmedText === '') return '';
   return (
     trimmedText.replace(/\p{L}/u, (letter) => letter.toUpperCase()) + (/[!?]$/.test(trimmedText) ? '' : '.')
