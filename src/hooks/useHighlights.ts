@@ -23,7 +23,7 @@ export interface HighlightListItem extends Highlight {
 
 export interface HighlightActions {
   applyColor(chapterRef: ChapterRef, verses: readonly number[], color: HighlightColor): void;
-  /** `currentColors` holds the verses to clear, with the colours that Undo restores. */
+  /** `currentColors` holds the verses to clear, with the colors that Undo restores. */
   clearColors(chapterRef: ChapterRef, currentColors: VerseColors): void;
 }
 

@@ -1,4 +1,4 @@
-import { expect, test, type Page } from '@playwright/test';
+import { expect, test, type Page, type Route } from '@playwright/test';
 
 import { launchApp, openTab, pressButton } from '../e2e/launchApp';
 import { getVerse, highlightVerse, openPassage } from '../e2e/readerActions';
@@ -65,6 +65,27 @@ test('passage picker', async ({ page }) => {
   await captureScreen(page, 'bible-picker-no-match');
 });
 
+test('loading and error states', async ({ page }) => {
+  const routeRequest = new Promise<Route>(
+    (resolve) => void page.route(/scripture.*\.db/, resolve, { times: 1 }),
+  );
+  await launchReader(page);
+  await expect(page.getByRole('progressbar', { name: 'Loading' })).toBeVisible();
+  // captureScreen waits until loading has ended.
+  await page.screenshot({ path: 'screenshots/light/bible-reader-loading.png' });
+  await page.route(/scripture.*\.db/, (route) => route.abort());
+  await (await routeRequest).abort();
+  await expect(page.getByRole('button', { name: 'Try again' })).toBeVisible();
+  await captureScreen(page, 'bible-reader-error');
+  await pressButton(page, 'Search the Bible');
+  await page.getByRole('textbox', { name: 'Search the Bible' }).fill('love');
+  await expect(page.getByRole('button', { name: 'Try again' })).toBeVisible();
+  await captureScreen(page, 'bible-search-error');
+  await page.unrouteAll();
+  await pressButton(page, 'Try again');
+  await expect(page.getByText('281 verses · KJV')).toBeVisible();
+});
+
 test('search', async ({ page }) => {
   await launchReader(page);
   await pressButton(page, 'Search the Bible');
@@ -96,7 +117,7 @@ test('highlights', async ({ page }) => {
   await captureScreen(page, 'bible-highlights');
   await page.getByRole('radio', { name: 'Green' }).click();
   await captureScreen(page, 'bible-highlights-unused-color');
-  await pressButton(page, 'Show all colours');
+  await pressButton(page, 'Show all colors');
   await pressButton(page, /^Psalm 23:3/);
   await expect(page.getByTestId('target-mark')).toBeVisible();
   await expect(page.getByTestId('target-mark')).toHaveCount(0);

@@ -44,7 +44,7 @@ function reduceSelection(selectedVerses: number[], verse: number | null): number
 /** Verses of one chapter, with their highlights, margin and verse sheet. */
 export function ChapterView({
   passage,
-  initialVerse = passage.verseStart,
+  initialVerse,
   targetRefs = [],
   hasVersionLabel = true,
   header,
@@ -59,7 +59,7 @@ export function ChapterView({
   const [selectedVerses, toggleVerse] = useReducer(reduceSelection, []);
   const [annotationScope, setAnnotationScope] = useState<number | 'chapter' | null>(null);
   const [sheetHeight, setSheetHeight] = useState(0);
-  const [firstVisibleVerse, setFirstVisibleVerse] = useState(initialVerse);
+  const [firstVisibleVerse, setFirstVisibleVerse] = useState(initialVerse ?? passage.verseStart);
   const targetOpacity = useTargetMark(versesQuery.isSuccess);
 
   const colors = colorsQuery.data ?? {};

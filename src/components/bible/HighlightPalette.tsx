@@ -10,7 +10,7 @@ import { Icon } from '../Icon';
 import { Row } from '../Stack';
 
 interface HighlightPaletteProps {
-  /** The colour that every selected verse has. */
+  /** The color that every selected verse has. */
   currentColor: HighlightColor | undefined;
   canClear: boolean;
   onSelect(color: HighlightColor): void;
@@ -29,7 +29,7 @@ export function HighlightPalette({
       {HIGHLIGHT_COLORS.map((color) => (
         <AppPressable
           key={color}
-          aria-label={color === currentColor ? `Highlight ${color}, current colour` : `Highlight ${color}`}
+          aria-label={color === currentColor ? `Highlight ${color}, current color` : `Highlight ${color}`}
           onPress={() => onSelect(color)}
           style={[
             styles.swatch,

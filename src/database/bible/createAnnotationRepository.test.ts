@@ -25,13 +25,13 @@ async function listTitles(verse: number | null, offset = 0): Promise<string[]> {
   return (await repository.listAnnotations(ROMANS_5, verse, offset)).map(({ title }) => title);
 }
 
-test('counts a note once and marks the first verse of each of its references', async () => {
+test('counts a note once and marks every verse of its references', async () => {
   await saveTestNote(context, {
     refs: [createVerseRef(ROMANS_5, 1, 3)],
     body: 'See Romans 5:8 and Romans 6:2',
   });
   const { note } = await repository.getSummary(ROMANS_5);
-  expect([note.count, note.markedVerses.sort()]).toEqual([1, [1, 8]]);
+  expect([note.count, note.markedVerses.sort()]).toEqual([1, [1, 2, 3, 8]]);
 });
 
 test('a whole-chapter reference counts without marking a verse', async () => {

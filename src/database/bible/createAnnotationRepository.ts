@@ -32,8 +32,13 @@ function selectChapterRefs(sources: PrayerSources): string {
     WHERE book = :book AND chapter = :chapter`;
 }
 
-function expandRange([verseStart, verseEnd]: [number, number]): number[] {
-  return Array.from({ length: verseEnd - verseStart + 1 }, (_, offset) => verseStart + offset);
+/** The distinct verses that a JSON array of [verseStart, verseEnd] covers. */
+function parseVerseRanges(json: string): number[] {
+  const verses = new Set<number>();
+  for (const [verseStart, verseEnd] of JSON.parse(json) as [number, number][]) {
+    for (let verse = verseStart; verse <= verseEnd; verse++) verses.add(verse);
+  }
+  return [...verses];
 }
 
 function toChapterParams({ book, chapter }: ChapterRef): Record<string, number> {
@@ -46,9 +51,10 @@ export function createAnnotationRepository(context: RepositoryContext): Annotati
   return {
     async getSummary(chapterRef) {
       const rows = await readAccessiblePrayers(context, (sources) =>
-        database.getAll<{ kind: string; count: number; verses: string }>(
+        database.getAll<{ kind: string; count: number; ranges: string }>(
           `SELECT kind, count(DISTINCT id) AS count,
-                  json_group_array(DISTINCT verse_start) FILTER (WHERE ${IS_PARTIAL_CHAPTER}) AS verses
+                  json_group_array(DISTINCT json_array(verse_start, verse_end))
+                    FILTER (WHERE ${IS_PARTIAL_CHAPTER}) AS ranges
            FROM (${selectChapterRefs(sources)})
            GROUP BY kind`,
           toChapterParams(chapterRef),
@@ -56,7 +62,7 @@ export function createAnnotationRepository(context: RepositoryContext): Annotati
       );
       const getCount = (kind: string): AnnotationCount => {
         const row = rows.find((candidate) => candidate.kind === kind);
-        return { count: row?.count ?? 0, markedVerses: JSON.parse(row?.verses ?? '[]') as number[] };
+        return { count: row?.count ?? 0, markedVerses: parseVerseRanges(row?.ranges ?? '[]') };
       };
       return { note: getCount('note'), prayer: getCount('prayer') };
     },
@@ -75,7 +81,7 @@ export function createAnnotationRepository(context: RepositoryContext): Annotati
       );
       return rows.map(({ ranges, ...annotation }) => ({
         ...annotation,
-        refs: mergeVerses(chapterRef, (JSON.parse(ranges) as [number, number][]).flatMap(expandRange)),
+        refs: mergeVerses(chapterRef, parseVerseRanges(ranges)),
       }));
     },
   };

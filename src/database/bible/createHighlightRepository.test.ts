@@ -14,7 +14,7 @@ beforeEach(async () => {
   repository = createHighlightRepository(await createTestContext());
 });
 
-test('a second colour replaces the first', async () => {
+test('a second color replaces the first', async () => {
   await repository.setColors(JOHN_3, { 16: 'green' });
   await repository.setColors(JOHN_3, { 16: 'pink' });
   expect(await repository.listHighlights(null)).toEqual([
@@ -38,12 +38,12 @@ test('a failed insert rolls back the removals of the same change', async () => {
   expect(await repository.getChapterColors(JOHN_3)).toEqual({ 16: 'green' });
 });
 
-test('filters the list by colour', async () => {
+test('filters the list by color', async () => {
   await repository.setColors(JOHN_3, { 1: 'green', 2: 'blue', 3: 'green' });
   expect((await repository.listHighlights('green')).map(({ ref }) => ref.verseStart)).toEqual([1, 3]);
 });
 
-test('counts each colour in use', async () => {
+test('counts each color in use', async () => {
   await repository.setColors(JOHN_3, { 1: 'green', 2: 'blue', 3: 'green' });
   expect(await repository.countByColor()).toEqual({ green: 2, blue: 1 });
 });

@@ -6,7 +6,7 @@ import { joinCaption } from '../text/formatText';
 import { joinVerses } from './joinVerses';
 
 export function describeOmittedVerse(version: BibleVersion): string {
-  return `This verse isn’t in the ${version}. The earliest manuscripts don’t have it.`;
+  return `This verse isn’t in the ${version}. Most Greek manuscripts don’t have it.`;
 }
 
 /** Keeps the text and its version in one value, so that no text can carry another version's label. */

@@ -34,13 +34,13 @@ test('lists highlights in canonical order', async () => {
   expect(getListedLabels()).toEqual(['Psalm 23:1 · KJV', 'Acts 8:37 · KJV']);
 });
 
-test('filters by colour', async () => {
+test('filters by color', async () => {
   await renderHighlights();
   await pressLabel('Blue · 1');
   await waitFor(() => expect(getListedLabels()).toEqual(['Acts 8:37 · KJV']));
 });
 
-test('an unused colour has its own empty state', async () => {
+test('an unused color has its own empty state', async () => {
   await renderHighlights();
   await pressLabel('Pink');
   expect(await screen.findByText('Nothing in pink')).toBeOnTheScreen();

@@ -28,15 +28,15 @@ export function HighlightListScreen({ navigation }: ScreenProps<'Highlights'>): 
       <EmptyState
         icon="bookmark"
         title={`Nothing in ${colorFilter}`}
-        message="Your highlights are in other colours."
+        message="Your highlights are in other colors."
       >
-        <Button label="Show all colours" variant="tonal" onPress={() => setColorFilter(null)} />
+        <Button label="Show all colors" variant="tonal" onPress={() => setColorFilter(null)} />
       </EmptyState>
     ) : (
       <EmptyState
         icon="bookmark"
         title="No highlights yet"
-        message="Tap a verse as you read and choose a colour. The verses you mark gather here."
+        message="Tap a verse as you read and choose a color. The verses you mark gather here."
       >
         <Button
           label="Open the Bible"
@@ -49,7 +49,7 @@ export function HighlightListScreen({ navigation }: ScreenProps<'Highlights'>): 
   return (
     <Screen header={<ScreenHeader title="Highlights" />}>
       {hasHighlights && (
-        <FilterBar label="Colour">
+        <FilterBar label="Color">
           <ChipRow>
             <Chip
               role="radio"

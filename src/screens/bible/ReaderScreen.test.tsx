@@ -81,7 +81,7 @@ describe('verse sheet', () => {
     expect(await screen.findByLabelText(/^Verse 1, highlighted green\./)).toBeOnTheScreen();
   });
 
-  test('a failed write is reported and keeps the saved colour', async () => {
+  test('a failed write is reported and keeps the saved color', async () => {
     jest.spyOn(console, 'warn').mockImplementationOnce(() => undefined);
     const { context } = await renderReader(PSALM_23, { seed: seedGreenVerse });
     await injectWriteFailure(context.database, 'highlights');
@@ -129,6 +129,19 @@ describe('verse sheet', () => {
     await selectVerses(1);
     await pressLabel('Note');
     expect(await screen.findByDisplayValue(/^My own words\s+> The LORD is my shepherd/)).toBeOnTheScreen();
+  });
+
+  test('Note inserts a search result into the note that the reader was opened from', async () => {
+    await renderScreen(
+      { name: 'Reader', params: { refs: [PSALM_23], sourceNoteId: 'source-note' } },
+      { seed: (context) => saveTestNote(context, { id: 'source-note', body: 'My own words' }) },
+    );
+    await pressLabel('Search the Bible');
+    fireEvent.changeText(await screen.findByPlaceholderText('Search the KJV'), '"in the beginning God"');
+    await pressLabel(/^Genesis 1:1 · KJV/);
+    await pressLabel(/^Verse 1\. In the beginning/);
+    await pressLabel('Note');
+    expect(await screen.findByDisplayValue(/^My own words\s+> In the beginning God/)).toBeOnTheScreen();
   });
 });
 
