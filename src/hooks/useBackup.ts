@@ -31,7 +31,7 @@ export function useBackupReminder(): { isDue: boolean; dismissReminder(): void }
   const query = useQuery({
     queryKey: ['backup', 'reminder', currentDate],
     queryFn: () => repository.isReminderDue(),
-    meta: { reads: ['backupStatus'] },
+    meta: { reads: ['backupStatus', 'prayers'] },
   });
   const dismissal = useMutation({
     mutationFn: () => repository.dismissReminder(),

@@ -23,7 +23,7 @@ export interface BackupContent extends ExternalState {
   tables: BackupTables;
 }
 
-/** Counts exclude the trash. `hasPrivatePrayers` includes it, and drafts. */
+/** Counts exclude the trash and private prayers. `hasPrivatePrayers` includes the trash and drafts. */
 export interface BackupSummary {
   createdAt: Timestamp;
   noteCount: number;

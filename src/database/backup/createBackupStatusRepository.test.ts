@@ -1,5 +1,6 @@
 import { createTestContext, type TestContext } from '../../../test/createTestContext';
 import { saveTestNote } from '../../../test/factories/saveTestNote';
+import { seedPrayer } from '../../../test/seedPrayer';
 import { createBackupStatusRepository, type BackupStatusRepository } from './createBackupStatusRepository';
 
 let context: TestContext;
@@ -51,4 +52,11 @@ test('stays dismissed until a later change is 30 days old', async () => {
   expect(await isReminderDueAt('2027-05-01T09:00')).toBe(false);
   await saveNoteAt('2027-06-01T09:00');
   expect(await isReminderDueAt('2027-07-01T09:00')).toBe(true);
+});
+
+test('counts a private prayer only while unlocked', async () => {
+  await seedPrayer(context, { isPrivate: true });
+  expect(await isReminderDueAt('2028-01-01T09:00')).toBe(false);
+  context.setPrivateUnlocked(true);
+  expect(await isReminderDueAt('2028-01-01T09:00')).toBe(true);
 });

@@ -1,4 +1,5 @@
 import type { SqlExecutor } from '../../device/SqlDatabase';
+import { BackupError } from '../../domain/backup/BackupError';
 import type { BackupTables, ProgressListener } from '../../models/Backup';
 import { clearSearchIndex } from '../search/searchIndex';
 import { listTableNames } from './tablePolicies';
@@ -6,6 +7,9 @@ import { quoteIdentifiers } from './tableSchemas';
 
 // Far below SQLite's limit of 32,766, so that each statement is a short task.
 const PARAMETERS_PER_STATEMENT = 2000;
+
+// SQLite's messages for a row that the schema refuses.
+const INVALID_ROW_MESSAGE = /constraint failed|cannot store \w+ value/;
 
 async function insertTables(
   transaction: SqlExecutor,
@@ -43,5 +47,10 @@ export async function replaceTables(
   for (const tableName of [...listTableNames('copy'), ...listTableNames('discard')].reverse()) {
     await transaction.execute(`DELETE FROM "${tableName}"`);
   }
-  await insertTables(transaction, tables, onProgress);
+  try {
+    await insertTables(transaction, tables, onProgress);
+  } catch (cause) {
+    if (!INVALID_ROW_MESSAGE.test(String(cause))) throw cause;
+    throw new BackupError('damaged', 'Backup has a row that violates a constraint', { cause });
+  }
 }

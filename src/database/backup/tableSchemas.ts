@@ -2,6 +2,7 @@ import type { SqlExecutor } from '../../device/SqlDatabase';
 import { BackupError } from '../../domain/backup/BackupError';
 import type { BackupContent } from '../../models/Backup';
 import { journalMigrations } from '../migrations/journalMigrations';
+import { assertColumnFormats } from './columnFormats';
 import { listTableNames } from './tablePolicies';
 
 export const JOURNAL_SCHEMA_VERSION = journalMigrations.length;
@@ -47,5 +48,6 @@ export async function assertMatchesSchema(
     if (unknownColumn !== undefined) {
       throw new BackupError('damaged', `Backup has unknown column "${unknownColumn}" in table "${name}"`);
     }
+    assertColumnFormats(name, table);
   }
 }

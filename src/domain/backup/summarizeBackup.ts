@@ -1,22 +1,23 @@
 import type { BackupContent, BackupSummary, BackupValue } from '../../models/Backup';
 
+type ColumnGetter = (column: string) => BackupValue | undefined;
+
 export function summarizeBackup({ createdAt, tables }: BackupContent): BackupSummary {
-  function countRows(tableName: string, column: string, isCounted: (value?: BackupValue) => boolean): number {
+  function countRows(tableName: string, isCounted: (getValue: ColumnGetter) => unknown): number {
     const { columns, rows } = tables[tableName] ?? { columns: [] as string[], rows: [] };
-    const columnIndex = columns.indexOf(column);
-    return rows.filter((row) => isCounted(row[columnIndex])).length;
+    return rows.filter((row) => isCounted((column) => row[columns.indexOf(column)])).length;
   }
 
   return {
     createdAt,
-    noteCount: countRows('notes', 'deleted_at', (deletedAt) => deletedAt === null),
-    prayerCount: countRows('prayers', 'deleted_at', (deletedAt) => deletedAt === null),
+    noteCount: countRows('notes', (getValue) => !getValue('deleted_at')),
+    prayerCount: countRows('prayers', (getValue) => !getValue('deleted_at') && !getValue('is_private')),
     hasPrivatePrayers: ['prayers', 'prayer_drafts'].some(
-      (name) => countRows(name, 'is_private', Boolean) > 0,
+      (name) => countRows(name, (getValue) => getValue('is_private')) > 0,
     ),
     highlightCount: tables.highlights?.rows.length ?? 0,
-    reflectionCount: countRows('study_sessions', 'reflection', Boolean),
-    planCount: countRows('plans', 'kind', (kind) => kind !== 'group'),
-    groupCount: countRows('groups', 'access', (access) => access === 'member'),
+    reflectionCount: countRows('study_sessions', (getValue) => getValue('reflection')),
+    planCount: countRows('plans', (getValue) => getValue('kind') !== 'group'),
+    groupCount: countRows('groups', (getValue) => getValue('access') === 'member'),
   };
 }

@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 
+import { seedDemoJournal } from '../../../dev/demo/seedDemoJournal';
 import { createTestPhone, type TestPhone } from '../../../test/backup/createTestPhone';
 import { dumpJournal } from '../../../test/backup/dumpJournal';
 import { seedEveryTable } from '../../../test/backup/seedEveryTable';
@@ -78,6 +79,13 @@ test('restore after backup gives back any journal', async () => {
     }),
     { numRuns: 25 },
   );
+});
+
+test('restores the demo journal', async () => {
+  const source = await createTestPhone();
+  await seedDemoJournal({ ...source, isPrivateUnlocked: () => true });
+  const target = await restoreOntoNewPhone(source);
+  expect(await dumpJournal(target.database)).toEqual(await dumpJournal(source.database));
 });
 
 test('copies a table with a composite key across pages', async () => {

@@ -5,6 +5,7 @@ import { seedEveryTable } from '../../../test/backup/seedEveryTable';
 import { buildStudyOptions } from '../../../test/factories/buildStudyOptions';
 import { saveTestNote } from '../../../test/factories/saveTestNote';
 import { webCrypto } from '../../../test/fakes/webCrypto';
+import { getColumnFormat } from '../../database/backup/columnFormats';
 import { createStudyRepository } from '../../database/study/createStudyRepository';
 import { summarizeBackup } from '../../domain/backup/summarizeBackup';
 import type { BackupContent } from '../../models/Backup';
@@ -80,10 +81,10 @@ test('abandons a session that was active in the backup', async () => {
   expect(await study.getSession(id)).toMatchObject({ state: 'abandoned' });
 });
 
-test('summarises what the file holds, without the trash', async () => {
+test('summarises what the file holds, without the trash or a count of private prayers', async () => {
   expect(summarizeBackup(await target.openBackupFile(file))).toMatchObject({
     noteCount: 2,
-    prayerCount: 3,
+    prayerCount: 2,
     hasPrivatePrayers: true,
     highlightCount: 1,
     reflectionCount: 1,
@@ -108,10 +109,55 @@ test.each<[string, (content: BackupContent) => unknown, string]>([
   await expect(target.openBackupFile(await modifyFile(modifyContent))).rejects.toMatchObject({ reason });
 });
 
-test('changes nothing when a row violates a constraint', async () => {
+test.each([
+  ['notes', 'date', '2027-02-30'],
+  ['notes', 'themes', '["Hope"'],
+  ['notes', 'passages', '[{"book":67,"chapter":1,"verseStart":1}]'],
+  ['note_drafts', 'content', '{}'],
+  ['note_strokes', 'points', '7'],
+  ['prayers', 'created_at', 'yesterday'],
+  ['prayer_logs', 'day', ''],
+  ['reminders', 'weekdays', '[7]'],
+  ['highlights', 'color', 'orange'],
+  ['highlights', 'verse', 'three'],
+])('refuses a backup whose %s.%s is %j, and changes nothing', async (tableName, column, value) => {
+  const expectedDump = await dumpJournal(target.database);
+  const invalidFile = await modifyFile(({ tables }) =>
+    tables[tableName]?.rows[0]?.splice(tables[tableName].columns.indexOf(column), 1, value),
+  );
+  await expect(target.restoreBackupFile(invalidFile)).rejects.toMatchObject({ reason: 'damaged' });
+  expect(await dumpJournal(target.database)).toEqual(expectedDump);
+});
+
+test('every column that holds a date or JSON has a format', async () => {
+  const { tables } = await source.openBackupFile(file);
+  const uncheckedColumns = Object.entries(tables).flatMap(([tableName, { columns, rows }]) =>
+    columns
+      .filter((_column, index) =>
+        rows.some((row) => /^(\[[[{"\d]|\{"|\d{4}-\d\d-\d\d)/.test(String(row[index]))),
+      )
+      .filter((column) => !getColumnFormat(tableName, column))
+      .map((column) => `${tableName}.${column}`),
+  );
+  expect(uncheckedColumns).toEqual([]);
+});
+
+test('restores a backup that predates a table and a column', async () => {
+  const olderFile = await modifyFile((content) => {
+    content.schemaVersion -= 1;
+    delete content.tables.follow_ups;
+  });
+  await target.database.execute("ALTER TABLE series ADD COLUMN color TEXT NOT NULL DEFAULT 'teal'");
+  await target.restoreBackupFile(olderFile);
+  expect(await target.database.getAll('SELECT title, color FROM series')).toEqual([
+    { title: 'Romans', color: 'teal' },
+  ]);
+});
+
+test('refuses a row that violates a foreign key, and changes nothing', async () => {
   const expectedDump = await dumpJournal(target.database);
   const invalidFile = await modifyFile(({ tables }) => tables.groups?.rows.pop());
-  await expect(target.restoreBackupFile(invalidFile)).rejects.toThrow('FOREIGN KEY');
+  await expect(target.restoreBackupFile(invalidFile)).rejects.toMatchObject({ reason: 'damaged' });
   expect(await dumpJournal(target.database)).toEqual(expectedDump);
 });
 

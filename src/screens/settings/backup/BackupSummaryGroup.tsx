@@ -14,7 +14,7 @@ export function BackupSummaryGroup({ summary }: { summary: BackupSummary }): Rea
       <ListRow
         icon="heart"
         title={formatCount(summary.prayerCount, 'prayer')}
-        subtitle={summary.hasPrivatePrayers ? 'Private prayers included' : undefined}
+        subtitle="Any private ones are restored too"
       />
       {summary.highlightCount > 0 && (
         <ListRow icon="bookmark" title={formatCount(summary.highlightCount, 'highlight')} />

@@ -59,7 +59,7 @@ test('shows "Wrong password"', async () => {
 test('shows what the file holds', async () => {
   await openBackup();
   expect(await screen.findByText('2 notes')).toBeOnTheScreen();
-  expect(screen.getByText('3 prayers')).toBeOnTheScreen();
+  expect(screen.getByText('2 prayers')).toBeOnTheScreen();
 });
 
 test('warns before restoring private prayers onto a phone without a passcode', async () => {
