@@ -9,6 +9,7 @@ export interface ReminderSchedule {
   weekdays: number[];
 }
 
+/** Has no system id: reminders that share a time share one notification, whose id derives from its trigger. */
 export interface Reminder extends ReminderSchedule {
   id: string;
   target: ReminderTarget;

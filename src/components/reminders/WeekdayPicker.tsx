@@ -22,7 +22,7 @@ export function WeekdayPicker({ weekdays, onChange }: WeekdayPickerProps): React
   }
 
   return (
-    <Row role="group" aria-label="Days" gap="none">
+    <Row role="group" aria-label="Days" gap="none" style={styles.row}>
       {WEEKDAY_NAMES.map((name, weekday) => {
         const isSelected = weekdays.includes(weekday);
         return (
@@ -51,6 +51,8 @@ export function WeekdayPicker({ weekdays, onChange }: WeekdayPickerProps): React
 }
 
 const useStyles = createThemedStyles((colors) => ({
+  // On a narrow phone the row extends into the sheet's margins, so that each day is a full touch target.
+  row: { alignSelf: 'center', width: '100%', minWidth: WEEKDAY_NAMES.length * SIZES.touchTarget },
   target: { flex: 1, minHeight: SIZES.touchTarget, alignItems: 'center', justifyContent: 'center' },
   circle: {
     width: SIZES.chip,

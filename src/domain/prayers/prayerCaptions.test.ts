@@ -21,10 +21,10 @@ test.each<[string, Partial<PrayerSummary>]>([
   ['Prayed today', { lastPrayedDate: '2027-01-11' }],
   ['Prayed yesterday', { lastPrayedDate: '2027-01-10' }],
   [
-    'James 1:5 · Prayed Tuesday',
+    'James 1:5 · Last prayed Tuesday',
     { ref: { book: 59, chapter: 1, verseStart: 5 }, lastPrayedDate: '2027-01-05' },
   ],
-  ['Prayed Jan 4', { lastPrayedDate: '2027-01-04' }],
+  ['Last prayed Jan 4', { lastPrayedDate: '2027-01-04' }],
   [
     'Prayed 9 days · Sundays at 7:00 AM',
     { prayedDayCount: 9, schedules: [{ time: '07:00', weekdays: [0] }] },

@@ -16,7 +16,7 @@ export function formatPastDate(date: CalendarDate, currentDate: CalendarDate): s
   return isRecent ? formatDate(date, 'short') : formatRecentDate(date, currentDate);
 }
 
-/** `Prayed today`, `Prayed Friday`, or `Since Jan 3` for a prayer with no prayed day. */
+/** `Prayed today`, `Last prayed Friday`, or `Since Jan 3` for a prayer with no prayed day. */
 export function formatLastPrayed(prayer: PrayerSummary, currentDate: CalendarDate): string {
   const { lastPrayedDate } = prayer;
   if (lastPrayedDate === null) {
@@ -25,8 +25,8 @@ export function formatLastPrayed(prayer: PrayerSummary, currentDate: CalendarDat
   const elapsedDayCount = countDaysBetween(lastPrayedDate, currentDate);
   if (elapsedDayCount <= 0) return 'Prayed today';
   if (elapsedDayCount === 1) return 'Prayed yesterday';
-  if (elapsedDayCount < 7) return `Prayed ${format(parseCalendarDate(lastPrayedDate), 'EEEE')}`;
-  return `Prayed ${formatPastDate(lastPrayedDate, currentDate)}`;
+  if (elapsedDayCount < 7) return `Last prayed ${format(parseCalendarDate(lastPrayedDate), 'EEEE')}`;
+  return `Last prayed ${formatPastDate(lastPrayedDate, currentDate)}`;
 }
 
 /** `Answered Jan 6, after 84 days`. */

@@ -30,9 +30,9 @@ export function toReferenceDate(time: TimeOfDay): Date {
   return new Date(2001, 0, 15, hour, minute);
 }
 
-/** `7:00 AM`. */
+/** `7:00 PM` or `19:00`, by the phone's locale. */
 export function formatTimeOfDay(time: TimeOfDay): string {
-  return format(toReferenceDate(time), 'h:mm a');
+  return toReferenceDate(time).toLocaleTimeString([], { timeStyle: 'short' });
 }
 
 /** `Every day`, `Weekdays`, `Sundays`, `Mon to Thu`, `Mon, Wed, Fri`. */

@@ -6,7 +6,7 @@ import { Card } from '../../components/Card';
 import { IconButton } from '../../components/IconButton';
 import { QueryView } from '../../components/QueryView';
 import { Row } from '../../components/Stack';
-import { SPACING } from '../../constants/dimensions';
+import { SIZES, SPACING } from '../../constants/dimensions';
 import { formatDate } from '../../domain/dates/formatDates';
 import { getMonthRange, getMonthWeeks } from '../../domain/prayers/calendarMonths';
 import { WEEKDAY_NAMES } from '../../domain/reminders/reminderSchedules';
@@ -86,7 +86,15 @@ export function PrayedDayCalendar({
 }
 
 const styles = StyleSheet.create({
-  card: { gap: 0, padding: SPACING.sm },
-  month: { flex: 1, paddingLeft: SPACING.sm },
+  card: {
+    // On a narrow phone the card extends into the screen's margins, so that each day is a full touch target.
+    alignSelf: 'center',
+    width: '100%',
+    minWidth: WEEKDAY_NAMES.length * SIZES.touchTarget + 2 * SIZES.border,
+    gap: 0,
+    paddingVertical: SPACING.sm,
+    paddingHorizontal: 0,
+  },
+  month: { flex: 1, paddingLeft: SPACING.lg },
   cell: { flex: 1 },
 });
