@@ -1,11 +1,11 @@
 import { createPrayerRepository } from '../database/prayers/createPrayerRepository';
-import { createPrayerTrashRepository } from '../database/prayers/createPrayerTrashRepository';
 import type { PrayerSummary } from '../models/Prayer';
 import { showSnackbar } from '../stores/snackbarStore';
 import { usePrayerMutation } from './usePrayers';
 import { useRestoreReminders } from './useReminders';
 import { useRepository } from './useRepository';
 import { useServices } from './useServices';
+import { useTrashItem } from './useTrash';
 
 interface PrayerActions {
   archivePrayer(): void;
@@ -17,38 +17,35 @@ interface PrayerActions {
 export function usePrayerActions({ id: prayerId, schedules }: PrayerSummary): PrayerActions {
   const { randomSource } = useServices();
   const prayers = useRepository(createPrayerRepository);
-  const trash = useRepository(createPrayerTrashRepository);
   const { mutate: restoreReminders } = useRestoreReminders();
   const { mutate } = usePrayerMutation((runAction: () => Promise<void>) => runAction());
 
-  async function undoRemoval(restorePrayer: (prayerId: string) => Promise<void>): Promise<void> {
-    await restorePrayer(prayerId);
+  function restoreSchedules(): void {
     const target = { type: 'prayer', id: prayerId } as const;
     restoreReminders(schedules.map((schedule) => ({ ...schedule, id: randomSource.createId(), target })));
   }
 
-  function offerUndo(message: string, restorePrayer: (prayerId: string) => Promise<void>): void {
-    showSnackbar({
-      message,
-      action: { label: 'Undo', onPress: () => mutate(() => undoRemoval(restorePrayer)) },
-    });
+  const { mutate: trashItem } = useTrashItem(restoreSchedules);
+
+  async function undoArchive(): Promise<void> {
+    await prayers.reopenPrayer(prayerId);
+    restoreSchedules();
   }
 
   return {
     archivePrayer: () =>
       mutate(async () => {
         await prayers.archivePrayer(prayerId);
-        offerUndo('Prayer archived', prayers.reopenPrayer);
+        showSnackbar({
+          message: 'Prayer archived',
+          action: { label: 'Undo', onPress: () => mutate(undoArchive) },
+        });
       }),
     reopenPrayer: () =>
       mutate(async () => {
         await prayers.reopenPrayer(prayerId);
         showSnackbar({ message: 'Back on your active list' });
       }),
-    trashPrayer: () =>
-      mutate(async () => {
-        await trash.trashPrayer(prayerId);
-        offerUndo('Prayer moved to the trash', trash.restorePrayer);
-      }),
+    trashPrayer: () => trashItem({ kind: 'prayer', id: prayerId }),
   };
 }

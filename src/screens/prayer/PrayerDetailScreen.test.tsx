@@ -1,6 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { buildReminder } from '../../../test/factories/buildReminder';
+import { injectWriteFailure } from '../../../test/injectWriteFailure';
 import { pickDateTime } from '../../../test/pickDateTime';
 import { pressControl } from '../../../test/pressControl';
 import { renderScreen, setAppState } from '../../../test/renderScreen';
@@ -78,4 +79,24 @@ test.each([/^Delete/, /^Archive/])('undoing %s restores the prayer with its remi
 test('a link to a deleted prayer says that it is gone', async () => {
   await renderScreen(DETAIL_ROUTE);
   expect(await screen.findByText('This prayer is no longer here')).toBeOnTheScreen();
+});
+
+test.each([/^Delete/, /^Archive/])('a failure of %s is reported, and offers no Undo', async (action) => {
+  const { context } = await renderScreen(DETAIL_ROUTE, { seed: seedPrayer });
+  await injectWriteFailure(context.database, 'prayers');
+  jest.spyOn(console, 'warn').mockImplementationOnce(() => undefined);
+  await pressControl('More');
+  await pressControl(action);
+  expect(await screen.findByText(/couldn’t be saved/)).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Undo' })).toBeNull();
+});
+
+test('a failure to record an answer is reported, and the text stays', async () => {
+  const { context } = await renderScreen(ANSWER_ROUTE, { seed: seedPrayer });
+  await injectWriteFailure(context.database, 'prayers');
+  jest.spyOn(console, 'warn').mockImplementationOnce(() => undefined);
+  fireEvent.changeText(await screen.findByLabelText('How it was answered'), 'She came home.');
+  await pressControl('Save answer');
+  expect(await screen.findByText(/couldn’t be saved/)).toBeOnTheScreen();
+  expect(screen.getByDisplayValue('She came home.')).toBeOnTheScreen();
 });
