@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import type { TestServices } from '../../../test/createTestServices';
 import { pressControl } from '../../../test/pressControl';
@@ -46,4 +46,21 @@ it('leaves the app lock off on a phone without a passcode', async () => {
   await pressControl('Turn on app lock');
   expect(await screen.findByText('This phone has no passcode')).toBeOnTheScreen();
   expect(useSettingsStore.getState().appLock).toBe(false);
+});
+
+it('can be completed after a group link opens above it', async () => {
+  act(() => services.notificationScheduler.tapNotification('sheaf://join/ABC234'));
+  await screen.findByRole('heading', { name: 'Groups' });
+  await pressControl('Back');
+  await pressControl('Not now');
+  await pressControl('Maybe later');
+  expect(await findToday()).toBeOnTheScreen();
+});
+
+it('returns from Restore to the welcome', async () => {
+  await pressControl('Back');
+  await pressControl('Restore from a backup');
+  await screen.findByText('Bring your journal back');
+  await pressControl('Back');
+  expect(await screen.findByRole('button', { name: 'Get started' })).toBeOnTheScreen();
 });

@@ -14,7 +14,10 @@ const TEXT_CREDITS = [
   { title: 'Strong’s Hebrew and Greek dictionaries', subtitle: 'James Strong, 1890. Public domain' },
   { title: 'Webster’s Unabridged Dictionary', subtitle: '1913. Public domain, from Project Gutenberg' },
   { title: 'Nave’s Topical Bible', subtitle: 'Orville J. Nave. Public domain, from CrossWire' },
-  { title: 'Daily thoughts', subtitle: 'Written for Sheaf by an AI model' },
+  {
+    title: 'Daily thoughts and the starter plan',
+    subtitle: 'Written for Sheaf by an AI model, as are some dictionary corrections',
+  },
 ];
 
 const FONT_CREDITS = [
