@@ -50,6 +50,7 @@ test('a private draft survives process termination, and returns only after the u
   await launchApp(page, { auth: 'ok' });
   await startPrayer(page, '');
   await page.getByRole('switch', { name: 'Private' }).click();
+  await pressButton(page, 'Continue writing');
   await page.getByRole('textbox', { name: 'Prayer' }).fill('Forgive my envy');
   await expect(page.getByText('Draft saved')).toBeVisible();
 
@@ -59,6 +60,7 @@ test('a private draft survives process termination, and returns only after the u
   await expect(page.locator('body')).not.toContainText('envy');
   await unlockPrivatePrayers(page);
   await pressButton(page, /^Forgive my envy, Draft/);
+  await pressButton(page, 'Continue writing');
   await expect(page.getByRole('textbox', { name: 'Prayer' })).toHaveValue('Forgive my envy');
 });
 

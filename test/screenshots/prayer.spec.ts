@@ -45,13 +45,14 @@ test('editor', async ({ page }) => {
   await pressButton(page, 'New prayer');
   await captureScreen(page, 'prayer-editor-empty');
   await page.getByRole('textbox', { name: 'Title' }).fill('Anna’s first week at the new school across town');
+  await pressButton(page, 'Continue writing');
   await page
     .getByRole('textbox', { name: 'Prayer' })
     .fill('Give her one good friend, and courage at the gate. Joshua 1:9');
   await page.getByRole('textbox', { name: 'Verse' }).fill('Psalm 200');
   await page.getByRole('switch', { name: 'Private' }).click();
   await captureScreen(page, 'prayer-editor-errors');
-  await pressButton(page, 'Discard draft');
+  await pressButton(page, 'Discard changes');
   await captureScreen(page, 'prayer-editor-discard');
   await pressButton(page, 'Keep writing');
   await pressButton(page, 'Back');

@@ -72,3 +72,13 @@ test('recording an answer deletes its draft', async () => {
   await prayers.recordAnswer('first', answer);
   expect(await drafts.findAnswerDraft('first')).toBeNull();
 });
+
+test('making a prayer private makes its draft private', async () => {
+  const { context, prayers, drafts, addPrayer } = await createPrayerFixture();
+  await addPrayer('first');
+  await drafts.saveDraft('first', PUBLIC_CONTENT);
+  await prayers.makePrayerPrivate('first');
+  expect(await drafts.listDrafts()).toEqual([]);
+  context.setPrivateUnlocked(true);
+  expect(await drafts.listDrafts()).toEqual([{ prayerId: 'first', content: PRIVATE_CONTENT }]);
+});

@@ -14,9 +14,9 @@ export interface PrayerDraftRepository {
   /**
    * Succeeds while locked, because the last autosave follows the lock on going to the background.
    * A draft that is private then stays private, whatever `content.isPrivate` says.
-   * A draft without a title or body is deleted.
+   * The draft is deleted when `content` is null or has neither title nor body.
    */
-  saveDraft(prayerId: string, content: PrayerContent): Promise<void>;
+  saveDraft(prayerId: string, content: PrayerContent | null): Promise<void>;
   discardDraft(prayerId: string): Promise<void>;
   findAnswerDraft(prayerId: string): Promise<PrayerAnswer | null>;
   /** Succeeds while locked, as `saveDraft` does. Recording the answer deletes it. */
@@ -57,7 +57,7 @@ export function createPrayerDraftRepository(context: RepositoryContext): PrayerD
 
     saveDraft: (prayerId, content) =>
       database.runTransaction(async (transaction) => {
-        if (getPrayerTitle(content) === '') return deleteDraftRow(transaction, prayerId);
+        if (!content || getPrayerTitle(content) === '') return deleteDraftRow(transaction, prayerId);
         const includeDraft = !context.isPrivateUnlocked();
         const isPrivate =
           content.isPrivate || (await isPrayerPrivate(transaction, prayerId, { includeDraft }));

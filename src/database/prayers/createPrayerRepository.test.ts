@@ -85,3 +85,11 @@ test('queues never-prayed prayers first, then the least recently prayed', async 
   await logs.setPrayed('stale', '2027-01-05', true);
   expect(await prayers.listPrayerQueue()).toEqual(['never', 'stale', 'recent']);
 });
+
+test('logging a day or editing does not move a prayer in the list', async () => {
+  const { prayers, logs, addPrayer } = await createPrayerFixture();
+  for (const prayerId of ['first', 'second', 'third']) await addPrayer(prayerId);
+  await logs.setPrayed('second', '2027-01-11', true);
+  await addPrayer('first', { title: 'Edited' });
+  expect(getIds(await prayers.listPrayers('active'))).toEqual(['third', 'second', 'first']);
+});

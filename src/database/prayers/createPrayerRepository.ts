@@ -41,6 +41,8 @@ export interface PrayerRepository {
   findPrayer(prayerId: string): Promise<PrayerLookup<Prayer>>;
   /** Creates or updates the prayer, and deletes its draft. */
   savePrayer(prayerId: string, content: PrayerContent): Promise<void>;
+  /** Makes the saved prayer and its draft private. */
+  makePrayerPrivate(prayerId: string): Promise<void>;
   recordAnswer(prayerId: string, answer: PrayerAnswer): Promise<void>;
   archivePrayer(prayerId: string): Promise<void>;
   /** Makes an answered or archived prayer active again. */
@@ -50,7 +52,7 @@ export interface PrayerRepository {
 export function createPrayerRepository(context: RepositoryContext): PrayerRepository {
   const { database, clock } = context;
 
-  function updateStatus(
+  function updatePrayer(
     transaction: SqlExecutor,
     prayerId: string,
     assignments: string,
@@ -126,21 +128,32 @@ export function createPrayerRepository(context: RepositoryContext): PrayerReposi
         await deleteDraftRow(transaction, prayerId);
       }),
 
+    makePrayerPrivate: (prayerId) =>
+      database.runTransaction(async (transaction) => {
+        await updatePrayer(transaction, prayerId, 'is_private = 1');
+        await transaction.run(
+          `UPDATE prayer_drafts
+           SET is_private = 1, content = json_set(content, '$.isPrivate', json('true'))
+           WHERE prayer_id = ?`,
+          [prayerId],
+        );
+      }),
+
     recordAnswer: (prayerId, { text, date }) =>
       database.runTransaction(async (transaction) => {
         const assignments = "status = 'answered', answer_text = :text, answered_date = :date";
-        await updateStatus(transaction, prayerId, assignments, { text: text.trim(), date });
+        await updatePrayer(transaction, prayerId, assignments, { text: text.trim(), date });
         await transaction.run('DELETE FROM prayer_answer_drafts WHERE prayer_id = ?', [prayerId]);
       }),
 
     archivePrayer: (prayerId) =>
       database.runTransaction((transaction) =>
-        updateStatus(transaction, prayerId, "status = 'archived', answered_date = NULL"),
+        updatePrayer(transaction, prayerId, "status = 'archived', answered_date = NULL"),
       ),
 
     reopenPrayer: (prayerId) =>
       database.runTransaction((transaction) =>
-        updateStatus(transaction, prayerId, "status = 'active', answered_date = NULL"),
+        updatePrayer(transaction, prayerId, "status = 'active', answered_date = NULL"),
       ),
   };
 }

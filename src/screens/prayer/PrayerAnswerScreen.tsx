@@ -22,12 +22,12 @@ import { useCurrentDate } from '../../hooks/useCurrentDate';
 import { useDraftAutosave } from '../../hooks/useDraftAutosave';
 import { type AnswerEditorSource, useAnswerEditorSource } from '../../hooks/usePrayerDrafts';
 import { usePrayerMutation } from '../../hooks/usePrayers';
-import { useIsPrivateUnlocked } from '../../hooks/usePrivateUnlock';
 import { useRepository } from '../../hooks/useRepository';
 import type { PrayerAnswer } from '../../models/Prayer';
 import type { ScreenProps } from '../../models/routes/RootStackParams';
 import { playHaptic } from '../../services/playHaptic';
 import { LockedPrayerScreen, UnavailablePrayerScreen } from './UnavailablePrayerScreen';
+import { useIsEditorLocked } from './useIsEditorLocked';
 
 function AnswerEditor({ prayer, draft }: AnswerEditorSource): ReactElement {
   const navigation = useAppNavigation();
@@ -35,7 +35,7 @@ function AnswerEditor({ prayer, draft }: AnswerEditorSource): ReactElement {
   const prayers = useRepository(createPrayerRepository);
   const drafts = useRepository(createPrayerDraftRepository);
   const autosave = useDraftAutosave();
-  const isPrivateUnlocked = useIsPrivateUnlocked();
+  const isLocked = useIsEditorLocked(prayer.id, prayer.isPrivate);
   const [answer, setAnswer] = useState(
     draft ?? { text: prayer.answerText, date: prayer.answeredDate ?? currentDate },
   );
@@ -53,7 +53,7 @@ function AnswerEditor({ prayer, draft }: AnswerEditorSource): ReactElement {
     autosave.scheduleWrite(() => drafts.saveAnswerDraft(prayer.id, changedAnswer));
   }
 
-  if (prayer.isPrivate && !isPrivateUnlocked) return <LockedPrayerScreen autosave={autosave} />;
+  if (isLocked) return <LockedPrayerScreen autosave={autosave} />;
   return (
     <Screen
       header={<ScreenHeader title={prayer.status === 'answered' ? 'Edit answer' : 'Record answer'} />}

@@ -1,80 +1,77 @@
-import { type ReactElement, useRef, useState } from 'react';
-import { StyleSheet, type TextInput } from 'react-native';
+import { type ReactElement, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { AppTextInput } from '../../components/AppTextInput';
-import { Button } from '../../components/Button';
 import { DraftGuard } from '../../components/DraftGuard';
-import { DraftStatusLabel } from '../../components/DraftStatusLabel';
-import { ConfirmSheet } from '../../components/modals/ConfirmSheet';
+import { BodyField } from '../../components/editor/BodyField';
+import { EditorHeader } from '../../components/editor/EditorHeader';
+import { useBodyInput } from '../../components/editor/useBodyInput';
 import { Screen } from '../../components/Screen';
-import { HeaderButton, ScreenHeader } from '../../components/ScreenHeader';
 import { ScrollContent } from '../../components/ScrollContent';
 import { ThemesField } from '../../components/ThemesField';
 import { SIZES } from '../../constants/dimensions';
 import { getPrayerTitle } from '../../domain/prayers/getPrayerTitle';
+import { parseVerseField } from '../../domain/prayers/parseVerseField';
+import { formatReferences } from '../../domain/references/formatReferences';
+import { useOpenReader } from '../../hooks/useOpenReader';
 import { usePrayerThemeSuggestions } from '../../hooks/usePrayers';
-import { useIsPrivateUnlocked } from '../../hooks/usePrivateUnlock';
-import type { Prayer, PrayerContent } from '../../models/Prayer';
 import { showSnackbar } from '../../stores/snackbarStore';
 import { PrayerVerseField } from './PrayerVerseField';
 import { PrivateSwitch } from './PrivateSwitch';
 import { LockedPrayerScreen } from './UnavailablePrayerScreen';
-import { usePrayerEditor } from './usePrayerEditor';
+import { useIsEditorLocked } from './useIsEditorLocked';
+import { type PrayerRevision, usePrayerEditor } from './usePrayerEditor';
 
 const MAX_TITLE_LENGTH = 120;
 
 interface PrayerEditorProps {
   prayerId: string;
-  savedPrayer: Prayer | null;
-  initialContent: PrayerContent;
-  hasDraft: boolean;
+  isNew: boolean;
+  initialRevision: PrayerRevision;
 }
 
-export function PrayerEditor({
-  prayerId,
-  savedPrayer,
-  initialContent,
-  hasDraft,
-}: PrayerEditorProps): ReactElement {
-  const { content, autosave, isSaving, changeContent, savePrayer, discardDraft } = usePrayerEditor(
-    prayerId,
-    initialContent,
-  );
+export function PrayerEditor({ prayerId, isNew, initialRevision }: PrayerEditorProps): ReactElement {
+  const editor = usePrayerEditor(prayerId, isNew, initialRevision);
+  const { content, autosave, updateContent } = editor;
+  const isLocked = useIsEditorLocked(prayerId, content.isPrivate || initialRevision.baseContent.isPrivate);
   const themeSuggestions = usePrayerThemeSuggestions();
-  const isPrivateUnlocked = useIsPrivateUnlocked();
-  const bodyInputRef = useRef<TextInput>(null);
-  const [isVerseValid, setIsVerseValid] = useState(true);
-  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+  const openReader = useOpenReader();
+  const bodyInput = useBodyInput({
+    text: content.body,
+    isInitiallyTyping: false,
+    onChangeText: (body) => updateContent({ body }),
+  });
+  const [verseText, setVerseText] = useState(content.ref ? formatReferences([content.ref]) : '');
+  const verseError = parseVerseField(verseText).error;
   const isBlank = getPrayerTitle(content) === '';
-  const draftStatus = hasDraft && autosave.status === 'untouched' ? 'saved' : autosave.status;
 
-  if ((content.isPrivate || savedPrayer?.isPrivate) && !isPrivateUnlocked)
-    return <LockedPrayerScreen autosave={autosave} />;
+  if (isLocked) return <LockedPrayerScreen autosave={autosave} />;
 
-  function submitPrayer(): void {
-    if (isBlank) showSnackbar({ message: 'Write a title or a few words first.' });
-    else if (!isVerseValid) showSnackbar({ message: 'Check the verse, or leave it empty.' });
-    else savePrayer();
+  function changeVerseText(text: string): void {
+    setVerseText(text);
+    updateContent({ ref: parseVerseField(text).ref });
   }
 
-  const headerActions = (
-    <>
-      {draftStatus !== 'untouched' && (
-        <HeaderButton icon="trash-2" label="Discard draft" onPress={() => setIsConfirmingDiscard(true)} />
-      )}
-      <Button variant="header" size="small" label="Save" isLoading={isSaving} onPress={submitPrayer} />
-    </>
+  function submitPrayer(): void {
+    if (verseError) showSnackbar({ message: 'Check the verse, or leave it empty.' });
+    else editor.savePrayer();
+  }
+
+  const header = (
+    <EditorHeader
+      noun="prayer"
+      isNew={isNew}
+      hasChanges={editor.hasChanges}
+      autosave={autosave}
+      canSave={!isBlank}
+      isSaving={editor.isSaving}
+      onSave={submitPrayer}
+      onDiscard={editor.discardChanges}
+    />
   );
 
   return (
-    <Screen
-      background="surface"
-      header={
-        <ScreenHeader title={savedPrayer ? 'Edit prayer' : 'New prayer'} actions={headerActions}>
-          {draftStatus === 'untouched' ? undefined : <DraftStatusLabel status={draftStatus} />}
-        </ScreenHeader>
-      }
-    >
+    <Screen background="surface" header={header}>
       <DraftGuard autosave={autosave} />
       <ScrollContent>
         <AppTextInput
@@ -83,58 +80,33 @@ export function PrayerEditor({
           placeholder="Title"
           value={content.title}
           maxLength={MAX_TITLE_LENGTH}
-          autoFocus={getPrayerTitle(initialContent) === ''}
+          autoFocus={isBlank}
           returnKeyType="next"
           multiline
           scrollEnabled={false}
-          submitBehavior="blurAndSubmit"
-          onSubmitEditing={() => bodyInputRef.current?.focus()}
-          onChangeText={(title) => changeContent({ title: title.replace(/\n/g, ' ') })}
+          submitBehavior="submit"
+          onSubmitEditing={() => bodyInput.startTyping()}
+          onChangeText={(title) => updateContent({ title: title.replace(/\n/g, ' ') })}
           style={styles.title}
         />
-        <AppTextInput
-          ref={bodyInputRef}
-          label="Prayer"
-          variant="note"
-          placeholder="What’s on your heart?"
-          multiline
-          scrollEnabled={false}
-          value={content.body}
-          onChangeText={(body) => changeContent({ body })}
-          style={styles.body}
-        />
-        <PrivateSwitch isPrivate={content.isPrivate} onChange={(isPrivate) => changeContent({ isPrivate })} />
-        <PrayerVerseField
-          initialRef={content.ref}
-          onChange={(ref) => changeContent({ ref })}
-          onValidityChange={setIsVerseValid}
-        />
+        <View>
+          <BodyField
+            label="Prayer"
+            placeholder="What’s on your heart?"
+            input={bodyInput}
+            onOpenReference={openReader}
+          />
+        </View>
+        <PrivateSwitch isPrivate={content.isPrivate} onChange={editor.setPrivate} />
+        <PrayerVerseField text={verseText} error={verseError} onChangeText={changeVerseText} />
         <ThemesField
           initialThemes={content.themes}
           suggestions={themeSuggestions}
-          onChange={(themes) => changeContent({ themes })}
+          onChange={(themes) => updateContent({ themes })}
         />
       </ScrollContent>
-      {isConfirmingDiscard && (
-        <ConfirmSheet
-          title="Discard this draft?"
-          message={
-            savedPrayer
-              ? 'The prayer goes back to how you last saved it.'
-              : 'What you’ve written here will be gone.'
-          }
-          confirmLabel="Discard"
-          cancelLabel="Keep writing"
-          isDestructive
-          onConfirm={discardDraft}
-          onClose={() => setIsConfirmingDiscard(false)}
-        />
-      )}
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({
-  title: { minHeight: SIZES.touchTarget },
-  body: { minHeight: 4 * SIZES.button },
-});
+const styles = StyleSheet.create({ title: { minHeight: SIZES.touchTarget } });

@@ -21,13 +21,13 @@ export function PrayerEditorScreen({ route }: ScreenProps<'PrayerEditor'>): Reac
     themes = [],
     ref = null,
     isPrivate = false,
-  }: Partial<PrayerContent> = draft ?? savedPrayer ?? route.params ?? {};
+  }: Partial<PrayerContent> = savedPrayer ?? route.params ?? {};
+  const baseContent = { title, body, themes, ref, isPrivate };
   return (
     <PrayerEditor
       prayerId={prayerId}
-      savedPrayer={savedPrayer}
-      initialContent={{ title, body, themes, ref, isPrivate }}
-      hasDraft={draft !== null}
+      isNew={savedPrayer === null}
+      initialRevision={{ content: draft ?? baseContent, baseContent }}
     />
   );
 }

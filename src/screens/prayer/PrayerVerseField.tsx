@@ -1,39 +1,16 @@
 import { type ReactElement, useState } from 'react';
 
 import { TextField } from '../../components/TextField';
-import { formatReferences } from '../../domain/references/formatReferences';
-import { parseReferenceField } from '../../domain/references/parseReferenceField';
-import type { VerseRef } from '../../models/VerseRef';
 
 interface PrayerVerseFieldProps {
-  initialRef: VerseRef | null;
-  /** Receives null while the text is empty or invalid. */
-  onChange(ref: VerseRef | null): void;
-  onValidityChange(isValid: boolean): void;
+  text: string;
+  /** Shown once the field loses focus. */
+  error: string | null;
+  onChangeText(text: string): void;
 }
 
-function getVerseError(text: string): string | null {
-  if (text.trim() === '') return null;
-  const refCount = parseReferenceField(text).length;
-  if (refCount === 0) return 'Try a book, chapter and verse, like James 1:5.';
-  return refCount > 1 ? 'Choose one passage. Others can go in the prayer itself.' : null;
-}
-
-export function PrayerVerseField({
-  initialRef,
-  onChange,
-  onValidityChange,
-}: PrayerVerseFieldProps): ReactElement {
-  const [text, setText] = useState(initialRef ? formatReferences([initialRef]) : '');
+export function PrayerVerseField({ text, error, onChangeText }: PrayerVerseFieldProps): ReactElement {
   const [isFocused, setIsFocused] = useState(false);
-
-  function changeText(changedText: string): void {
-    const isValid = getVerseError(changedText) === null;
-    setText(changedText);
-    onValidityChange(isValid);
-    onChange((isValid && parseReferenceField(changedText)[0]) || null);
-  }
-
   return (
     <TextField
       label="Verse"
@@ -42,8 +19,8 @@ export function PrayerVerseField({
       autoCorrect={false}
       returnKeyType="done"
       value={text}
-      error={isFocused ? null : getVerseError(text)}
-      onChangeText={changeText}
+      error={isFocused ? null : error}
+      onChangeText={onChangeText}
       onFocus={() => setIsFocused(true)}
       onBlur={() => setIsFocused(false)}
     />
