@@ -16,6 +16,8 @@ export function usePrayedDays(prayerId: string, range: DateRange): UseQueryResul
   return useQuery({
     queryKey: ['prayers', 'prayedDays', prayerId, range],
     queryFn: () => repository.listPrayedDays(prayerId, range),
+    // Keeps the calendar's days mounted while a month loads, so that a press is not lost.
+    placeholderData: [],
     meta: { reads: ['prayers'] },
   });
 }

@@ -74,13 +74,9 @@ export function PrayedDayCalendar({
           </AppText>
         ))}
       </Row>
-      {query.isPending ? (
-        renderWeeks([])
-      ) : (
-        <QueryView query={query} layout="inline">
-          {renderWeeks}
-        </QueryView>
-      )}
+      <QueryView query={query} layout="inline">
+        {renderWeeks}
+      </QueryView>
     </Card>
   );
 }

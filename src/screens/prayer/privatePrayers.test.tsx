@@ -20,8 +20,9 @@ async function seedBothPrayers(context: RepositoryContext) {
 }
 
 async function turnOnPrivate() {
-  fireEvent(await screen.findByLabelText('Private'), 'valueChange', true);
-  await waitFor(() => expect(screen.getByLabelText('Private')).toBeChecked());
+  const privateSwitch = await screen.findByLabelText('Private');
+  await act(async () => fireEvent(privateSwitch, 'valueChange', true));
+  await waitFor(() => expect(screen.UNSAFE_getAllByType(Switch).at(-1)?.props.value).toBe(true));
 }
 
 async function unlockPrivateList() {
@@ -161,7 +162,7 @@ test('locking removes the Undo of a deleted private prayer', async () => {
   await pressControl(/^Delete/);
   await screen.findByText('Prayer moved to the trash');
   await cycleThroughBackground();
-  expect(screen.queryByRole('button', { name: 'Undo' })).toBeNull();
+  expect(screen.queryByRole('button', { name: 'Undo' })).not.toBeOnTheScreen();
 });
 
 test('without a passcode a prayer cannot be made private, and the editor says why', async () => {
