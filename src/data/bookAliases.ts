@@ -18,7 +18,7 @@ export const BOOK_ALIASES: Readonly<Record<string, string>> = {
   Nehemiah: 'ne nehimiah nehemia nehamiah',
   Esther: 'es est ester',
   Job: 'jb',
-  Psalms: 'psalm psa pss psm psl pslm pslams pslam pslms psams psam pasalm palsm palsms salm salms',
+  Psalms: 'psalm psa pss psm psl pslm pslams pslam pslms psams psam pasalm palsm palsms palms salm salms',
   Proverbs: 'pr pro prv pv prvb provs proverb proberbs',
   Ecclesiastes: 'ec ecc eccle eccles qoh qoheleth eclesiastes ecclesiates ecclesiasties ecclessiastes',
   'Song of Solomon':

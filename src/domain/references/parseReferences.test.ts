@@ -71,6 +71,19 @@ test.each([
   ['Jude 1', 'Jude 1'],
   ['Philemon 1, 4-7', 'Philemon 1:1, 4–7'],
   ['Job 1', 'Job 1'],
+  ['we are in acts 2', 'Acts 2'],
+  ['Jhon 3:16', 'John 3:16'],
+  ['Leviticous 19:2', 'Leviticus 19:2'],
+  ['Hebews 11:1', 'Hebrews 11:1'],
+  ['2 Timithy 1:7', '2 Timothy 1:7'],
+  ['Roman’s 8:28', 'Romans 8:28'],
+  ['Luke - 4:18', 'Luke 4:18'],
+  ['Luke 4：18~19', 'Luke 4:18–19'],
+  ['Prov 3:5+7', 'Proverbs 3:5, 7'],
+  ['luke 4 18-19', 'Luke 4:18–19'],
+  ['Jude v24', 'Jude 1:24'],
+  ['Luke 2 - 3 things to know', 'Luke 2'],
+  ['Isaiah 53:4 - 6 points to Christ', 'Isaiah 53:4–6'],
   ['job 1:21', 'Job 1:21'],
 ])('parses %j as %s', (text, expectedReference) => {
   expect(listFormattedMatches(text)).toEqual([expectedReference]);
@@ -104,6 +117,13 @@ test.each([
   'met Ruth 2 weeks ago',
   'Daniel 3rd row',
   'landmark 5:3',
+  'either 3:15 or 4',
+  'Jane 3:15',
+  'Romano 8',
+  'John, 3 others and I',
+  'John v 3',
+  'Mar 3 27',
+  'Ruth 3 kids',
 ])('leaves %j as plain text', (text) => {
   expect(parseReferences(text)).toEqual([]);
 });
@@ -117,6 +137,9 @@ test.each([
   ['Romans 8 - 3 promises', ['Romans 8']],
   ['Acts 2, 3,000 were added', ['Acts 2']],
   ['In Acts 2 Peter preached', ['Acts 2']],
+  ['Psalm 23 1 Cor 13', ['Psalm 23', '1 Cor 13']],
+  ['Luke 15 3 parables', ['Luke 15']],
+  ['Acts 2 2027', ['Acts 2']],
   ['(Luke 4:18).', ['Luke 4:18']],
   ['Luke 4:18,\n19', ['Luke 4:18']],
   ['1\nJohn 4:8', ['John 4:8']],
@@ -166,3 +189,11 @@ test('returns ordered, single-line matches of valid refs for arbitrary text', ()
     { numRuns: 2000 },
   );
 });
+
+test.each(['John ', '1 ', 'John 3:16, ', 'John 3 ', ' ', '1', 'a', 'Romnas - 8:'])(
+  'parses 20,000 repetitions of %j into valid refs',
+  (fragment) => {
+    const refs = parseReferences(`Luke 4:18\n${fragment.repeat(20_000)}`).flatMap((match) => match.refs);
+    expect(refs.length > 0 && refs.every(isValidVerseRef)).toBe(true);
+  },
+);

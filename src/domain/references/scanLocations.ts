@@ -1,6 +1,6 @@
 import { getChapterCount, getVerseCount } from '../../data/books';
 import type { VerseRef } from '../../models/VerseRef';
-import { matchAt, SPACE } from './patterns';
+import { matchAt, SPACE, VERSE_WORD } from './patterns';
 import { scanNumberedBook } from './scanBookName';
 import { createVerseRef, getLastVerse, isValidVerseRef } from './verseRefs';
 
@@ -21,20 +21,24 @@ interface Position {
   endIndex: number;
 }
 
-const VERSE_WORD = `(?:verses?|vss?|vv|ver|v)\\.?${SPACE}`;
-const VERSE_SEPARATOR = `${SPACE}:${SPACE}(?:${VERSE_WORD})?|\\.|,?${SPACE}${VERSE_WORD}`;
+const VERSE_SEPARATOR = `${SPACE}[:：]${SPACE}(?:${VERSE_WORD})?|\\.|,?${SPACE}${VERSE_WORD}`;
 const POSITION_PATTERN = new RegExp(`(\\d+)(?:(?:${VERSE_SEPARATOR})(\\d+))?(?:( ?ff|[a-f])\\b)?`, 'iy');
 /** What makes a number a quantity or a time: "3rd", "5km", "10%", "3,000", "10:30 am". */
 const UNIT_PATTERN = /[a-z%]|,000| ?(?:[ap]\.?m|[AP]\.?M)\b/y;
 const RANGE_PATTERN = new RegExp(
-  `${SPACE}(?:[-\\u2010-\\u2015\\u2212]{1,2}|through|thru|to)${SPACE}(?=\\d)`,
+  `${SPACE}(?:[-~\\u2010-\\u2015\\u2212]{1,2}|through|thru|to)${SPACE}(?=\\d)`,
   'iy',
 );
 const LIST_PATTERN = new RegExp(
-  `${SPACE}(?:([,;])${SPACE}(?:and|&)?|and|&)${SPACE}(${VERSE_WORD})?(?=\\d)`,
+  `${SPACE}(?:([,;])${SPACE}(?:and|&)?|and|[&+])${SPACE}(${VERSE_WORD})?(?=\\d)`,
   'iy',
 );
 const FOLLOWING_WORD_PATTERN = / [a-z]/y;
+/** What a sermon's outline counts: "Luke 2 - 3 things to know". */
+const OUTLINE_NOUN_PATTERN =
+  / (?:thing|point|reason|way|lesson|step|key|truth|sign|kind|type|question|parable)s\b(?! (?:to (?:Christ|Jesus|God|the)|us|out)\b)/y;
+/** A space for the colon, as dictation writes it. Before a word the second number may be a count or an ordinal. */
+const SPACED_POSITION_PATTERN = /(\d+) (\d+)(?=-\d|[,;.)]? *(?:\n|$)|[,;.)] )/y;
 
 /** A lone number is a verse of `currentChapter`, or a chapter when that is `null`. */
 function scanPosition(text: string, index: number, currentChapter: number | null): Position | null {
@@ -74,7 +78,8 @@ function scanRange(text: string, book: number, start: Position): Locations | nul
     separator && !scanNumberedBook(text, index)
       ? scanPosition(text, index, start.verse === null ? null : start.chapter)
       : null;
-  if (!end) return expandRange(book, start, start);
+  if (!end || (separator.length > 1 && matchAt(OUTLINE_NOUN_PATTERN, text, end.endIndex)))
+    return expandRange(book, start, start);
   // In "John 3:16 - 2 lessons" the dash is punctuation, and so is "to" in "read Acts 2 to 5 children".
   const mayBeProse = separator.length > 1 && end.isLoneNumber && isFollowedByWord(text, end.endIndex);
   const range =
@@ -102,6 +107,13 @@ function scanListItem(text: string, book: number, previous: Locations): Location
   return step === 1 || (step > 1 && punctuation) ? item : null;
 }
 
+function scanSpacedItem(text: string, index: number, book: number): Locations | null {
+  const [source, chapter, verse] = matchAt(SPACED_POSITION_PATTERN, text, index) ?? [];
+  if (!source) return null;
+  const start = { chapter: Number(chapter), verse: Number(verse), isLoneNumber: false, isOpenEnded: false };
+  return scanRange(text, book, { ...start, endIndex: index + source.length });
+}
+
 function scanFirstItem(text: string, index: number, book: number): Locations | null {
   const isSingleChapterBook = getChapterCount(book) === 1;
   const start = scanPosition(text, index, isSingleChapterBook ? 1 : null);
@@ -115,7 +127,7 @@ function scanFirstItem(text: string, index: number, book: number): Locations | n
 
 /** The chapters and verses of `book` that are listed from `index`, up to the first item that is invalid. */
 export function scanLocations(text: string, index: number, book: number): Locations | null {
-  const firstItem = scanFirstItem(text, index, book);
+  const firstItem = scanSpacedItem(text, index, book) ?? scanFirstItem(text, index, book);
   if (!firstItem) return null;
   const locations = { ...firstItem, refs: [...firstItem.refs] };
   for (let item = scanListItem(text, book, firstItem); item; item = scanListItem(text, book, item)) {
