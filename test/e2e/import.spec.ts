@@ -33,8 +33,8 @@ test('acceptance 10: an invalid JSON file shows its errors and creates no note',
 test('an imported outline opens as a note with its passage and points', async ({ page }) => {
   await chooseOutlineFile(page, OUTLINE_EXAMPLE);
   await pressButton(page, 'Add 1 note');
-  await pressButton(page, /^Peace with God/);
+  await pressButton(page, /^The lost sheep/);
 
-  await expect(page.getByRole('button', { name: 'Romans 5:1–11', exact: true })).toBeVisible();
-  await expect(page.getByText('Hope grows in hard weeks', { exact: true })).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Luke 15:1–7', exact: true })).toBeVisible();
+  await expect(page.getByText('He carries it home', { exact: true })).toBeVisible();
 });

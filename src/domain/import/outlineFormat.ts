@@ -4,14 +4,14 @@ export const FILE_TOO_LARGE_MESSAGE =
   'This file is larger than 5 MB. Split it into smaller files and import each one.';
 
 export const OUTLINE_EXAMPLE = `{
-  "title": "Peace with God",
+  "title": "The lost sheep",
   "date": "2026-03-08",
-  "speaker": "Pastor Okafor",
-  "passages": ["Romans 5:1-11"],
-  "themes": ["Hope", "Grace"],
+  "speaker": "Pastor Lee",
+  "passages": ["Luke 15:1-7"],
+  "themes": ["Mercy", "Joy"],
   "points": [
-    "We stand in grace",
-    "Hope grows in hard weeks"
+    "The shepherd goes looking",
+    "He carries it home"
   ]
 }`;
 
@@ -30,8 +30,14 @@ export function findOutlineField(key: string): OutlineField | undefined {
   return OUTLINE_FIELDS.find((field) => field === normalizedKey);
 }
 
-export function stripByteOrderMark(text: string): string {
-  return text.replace(/^\ufeff/, '');
+/** `text` without a byte order mark, CRLF or the Markdown code fence of a copied message. Lines keep their numbers. */
+export function extractJsonSource(text: string): string {
+  const source = text.replace(/^\ufeff/, '').replace(/\r\n?/g, '\n');
+  if (!source.trimStart().startsWith('```')) return source;
+  return source
+    .replace(/```(?:json)?/i, '')
+    .trimEnd()
+    .replace(/```$/, '');
 }
 
 /** `text` in quotation marks, on one line and cut to a length that fits in a message. */

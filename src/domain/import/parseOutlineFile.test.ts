@@ -160,3 +160,14 @@ test('returns valid JSON as outlines or errors on existing lines for arbitrary i
     { numRuns: 3000 },
   );
 });
+
+test('reads a file inside a Markdown code fence like a clean one', () => {
+  const text = '{"title": "Rest", "date": "2026-03-04"}';
+  expect(parseOutlineFile(`\`\`\`json\n${text}\n\`\`\`\n`)).toEqual(parseOutlineFile(text));
+});
+
+test('counts the line of a code fence in line numbers', () => {
+  expect(parseOutlineFile('```json\n{"title": "Rest",\n"date": "2026-02-30"}\n```')).toMatchObject({
+    errors: [{ lineNumber: 3 }],
+  });
+});

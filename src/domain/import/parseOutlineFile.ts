@@ -3,10 +3,10 @@ import type { Node } from 'jsonc-parser';
 import type { Outline, OutlineFileResult } from '../../models/Outline';
 import { locateIssues } from './locateIssues';
 import {
+  extractJsonSource,
   FILE_TOO_LARGE_MESSAGE,
   MAX_FILE_BYTE_COUNT,
   MAX_OUTLINE_COUNT,
-  stripByteOrderMark,
   type OutlineIssue,
 } from './outlineFormat';
 import { parseJsonTree } from './parseJsonTree';
@@ -36,7 +36,7 @@ function readOutlines(notes: readonly Node[], issues: OutlineIssue[]): Outline[]
 /** Reads one outline or an array of them. With any error it returns every error and no outline. */
 export function parseOutlineFile(text: string): OutlineFileResult {
   if (new TextEncoder().encode(text).length > MAX_FILE_BYTE_COUNT) return rejectFile(FILE_TOO_LARGE_MESSAGE);
-  const source = stripByteOrderMark(text).replace(/\r\n?/g, '\n');
+  const source = extractJsonSource(text);
   if (source.trim() === '') return rejectFile(NO_NOTES_MESSAGE);
   // Prose or a binary file would otherwise give an error for each of its lines. A slash starts a comment.
   if (!/^\s*[[{/]/.test(source)) return rejectFile(NOT_AN_OUTLINE_MESSAGE);

@@ -67,7 +67,7 @@ export function readOutline(note: Node, issues: OutlineIssue[]): Outline {
   if (!fields.title) {
     issues.push({
       offset: note.offset,
-      message: 'The title is missing. Add one, such as "title": "Peace with God".',
+      message: 'The title is missing. Add one, such as "title": "The lost sheep".',
     });
   }
   if (!fields.date) {

@@ -27,7 +27,7 @@ test('imports the example that it shows', async () => {
   const context = await chooseFile(OUTLINE_EXAMPLE);
   await pressControl('Add 1 note');
   await screen.findByText('1 note added');
-  expect(await listTitles(context)).toEqual(['Peace with God']);
+  expect(await listTitles(context)).toEqual(['The lost sheep']);
 });
 
 test('lists the errors and saves no note, not even a valid one', async () => {
