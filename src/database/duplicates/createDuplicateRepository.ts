@@ -33,13 +33,14 @@ export function createDuplicateRepository({ database }: RepositoryContext): Dupl
       const candidates = await database.getAll<NoteRow>(
         `SELECT ${NOTE_COLUMNS}
          FROM notes
-         WHERE id IN (SELECT value FROM json_each(:candidateIds)) AND id <> :excludedNoteId AND deleted_at IS NULL`,
+         WHERE id IN (SELECT value FROM json_each(:candidateIds)) AND id <> :excludedNoteId AND deleted_at IS NULL
+         ORDER BY date DESC`,
         { candidateIds: JSON.stringify(candidateIds), excludedNoteId },
       );
       return candidates
         .map((row) => ({ ...toNote(row), similarity: computeSimilarity(shingles, createShingles(row.body)) }))
         .filter((note) => isDuplicateSimilarity(note.similarity))
-        .sort((left, right) => right.similarity - left.similarity || right.date.localeCompare(left.date));
+        .sort((left, right) => right.similarity - left.similarity);
     },
   };
 }

@@ -3,8 +3,10 @@ import type { TrashedNote } from '../../models/Note';
 import type { VerseRef } from '../../models/VerseRef';
 import type { RepositoryContext } from '../RepositoryContext';
 
+const MAX_LISTED_NOTES = 200;
+
 export interface NoteTrashRepository {
-  /** Most recently trashed first. */
+  /** Most recently trashed first. Notes beyond MAX_LISTED_NOTES appear as the listed ones leave the trash. */
   listTrashedNotes(): Promise<TrashedNote[]>;
   trashNote(noteId: string): Promise<void>;
   restoreNote(noteId: string): Promise<void>;
@@ -21,7 +23,9 @@ export function createNoteTrashRepository({ database, clock }: RepositoryContext
         `SELECT id, title, passages, deleted_at AS deletedAt
          FROM notes
          WHERE deleted_at IS NOT NULL
-         ORDER BY deleted_at DESC`,
+         ORDER BY deleted_at DESC
+         LIMIT ?`,
+        [MAX_LISTED_NOTES],
       );
       return rows.map((row) => ({ ...row, passages: JSON.parse(row.passages) as VerseRef[] }));
     },

@@ -54,3 +54,10 @@ test('does not permanently delete a note that was restored', async () => {
   await trash.deleteItems([NOTE]);
   expect(await createNoteRepository(context).getNote(NOTE.id)).not.toBeNull();
 });
+
+test('lists the 200 most recently trashed notes', async () => {
+  context.clock.setTime('2027-01-12T09:00:00');
+  for (let index = 0; index < 200; index++)
+    await trash.trashItem({ kind: 'note', id: await saveTestNote(context, { title: 'Later' }) });
+  expect((await trash.listItems()).map((item) => item.title)).toEqual(Array(200).fill('Later'));
+});

@@ -34,7 +34,7 @@ export function createTrashRepository(context: RepositoryContext): TrashReposito
       const cutoff = getPurgeCutoff(context.clock.getNow());
       return [...noteItems, ...prayerItems]
         .filter((item) => item.deletedAt >= cutoff)
-        .sort((left, right) => right.deletedAt.localeCompare(left.deletedAt));
+        .sort((left, right) => Date.parse(right.deletedAt) - Date.parse(left.deletedAt));
     },
 
     trashItem: ({ kind, id }) => (kind === 'note' ? notes.trashNote(id) : prayers.trashPrayer(id)),

@@ -1,11 +1,12 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { saveTestNote } from '../../../test/factories/saveTestNote';
 import { pressControl } from '../../../test/pressControl';
-import { renderScreen } from '../../../test/renderScreen';
+import { renderScreen, setAppState } from '../../../test/renderScreen';
 import { seedPrayer } from '../../../test/seedPrayer';
 import type { RepositoryContext } from '../../database/RepositoryContext';
 import { createTrashRepository } from '../../database/trash/createTrashRepository';
+import { dispatchLockEvent } from '../../stores/lockStore';
 
 async function seed(context: RepositoryContext) {
   const trash = createTrashRepository(context);
@@ -32,4 +33,14 @@ test('empties the trash after a confirmation', async () => {
   await pressControl('Empty trash');
   await pressControl('Delete for good');
   expect(await screen.findByText('The trash is empty')).toBeOnTheScreen();
+});
+
+test('removes a private prayer from the open confirmation when it locks', async () => {
+  await act(async () => dispatchLockEvent({ type: 'privateUnlocked' }));
+  await screen.findByText('Secret');
+  await pressControl('Empty trash');
+  await screen.findByText('Delete 2 items for good?');
+  await setAppState('background');
+  await setAppState('active');
+  expect(await screen.findByText('Delete 1 item for good?')).toBeOnTheScreen();
 });

@@ -12,7 +12,6 @@ import { ScrollContent } from '../../components/ScrollContent';
 import { formatCount } from '../../domain/text/formatText';
 import { TRASH_RETENTION_DAYS } from '../../domain/trash/trashRetention';
 import { useDeleteItems, useRestoreItem, useTrashedItems } from '../../hooks/useTrash';
-import type { TrashKey } from '../../models/TrashedItem';
 import { showSnackbar } from '../../stores/snackbarStore';
 import { TrashedItemCard } from './TrashedItemCard';
 
@@ -22,11 +21,18 @@ export function DeletedItemsScreen(): ReactElement {
   const itemsQuery = useTrashedItems();
   const { mutate: restoreItem } = useRestoreItem();
   const { mutate: deleteItems } = useDeleteItems();
-  const [itemsToDelete, setItemsToDelete] = useState<TrashKey[] | null>(null);
+  const [selectedIds, setSelectedIds] = useState<string[]>([]);
   const items = itemsQuery.data ?? [];
+  // Locking removes the private prayers from `items`, also while the confirmation is open.
+  const itemsToDelete = items.filter((item) => selectedIds.includes(item.id));
 
   const emptyButton = items.length > 0 && (
-    <Button label="Empty trash" variant="header" size="small" onPress={() => setItemsToDelete(items)} />
+    <Button
+      label="Empty trash"
+      variant="header"
+      size="small"
+      onPress={() => setSelectedIds(items.map((item) => item.id))}
+    />
   );
 
   return (
@@ -52,21 +58,21 @@ export function DeletedItemsScreen(): ReactElement {
                   onRestore={() =>
                     restoreItem(item, { onSuccess: () => showSnackbar({ message: 'Restored' }) })
                   }
-                  onDelete={() => setItemsToDelete([item])}
+                  onDelete={() => setSelectedIds([item.id])}
                 />
               )}
             />
           )
         }
       </QueryView>
-      {itemsToDelete && (
+      {itemsToDelete.length > 0 && (
         <ConfirmSheet
           title={`Delete ${formatCount(itemsToDelete.length, 'item')} for good?`}
           message="This can’t be undone."
           confirmLabel="Delete for good"
           isDestructive
           onConfirm={() => deleteItems(itemsToDelete)}
-          onClose={() => setItemsToDelete(null)}
+          onClose={() => setSelectedIds([])}
         />
       )}
     </Screen>
