@@ -9,7 +9,7 @@ import type { Stroke } from '../models/Handwriting';
 import type { EditableNote, NoteContent } from '../models/Note';
 import { invalidateResources } from '../services/queryCache';
 import { useDraftAutosave, type DraftAutosave } from './useDraftAutosave';
-import { useDiscardDraft, useSaveNote } from './useNote';
+import { useDiscardDraft, useNote, useSaveNote } from './useNote';
 import { useRepository } from './useRepository';
 
 export interface NoteEditor extends NoteRevision {
@@ -18,6 +18,8 @@ export interface NoteEditor extends NoteRevision {
   isNew: boolean;
   /** True when it differs from the saved note, or from a new note's prefilled content. */
   hasChanges: boolean;
+  /** True when another screen trashed the note while this editor was open. */
+  isDeleted: boolean;
   canSave: boolean;
   isSaving: boolean;
   autosave: DraftAutosave;
@@ -26,6 +28,10 @@ export interface NoteEditor extends NoteRevision {
   updateStrokes(strokes: readonly Stroke[]): void;
   saveNote(onSaved: () => void): Promise<void>;
   discardChanges(onDiscarded: () => void): Promise<void>;
+}
+
+function replaceFolder({ content, strokes }: NoteRevision, folderId: string | null): NoteRevision {
+  return { content: { ...content, folderId }, strokes };
 }
 
 /** The state of one open note. `newContent` prefills a note that has neither saved content nor a draft. */
@@ -39,7 +45,7 @@ export function useNoteEditor(
   const autosave = useDraftAutosave();
   const saveMutation = useSaveNote(noteId);
   const discardMutation = useDiscardDraft(noteId);
-  const [base] = useState({
+  const [base, setBase] = useState<NoteRevision>({
     content: editableNote.savedContent ?? newContent,
     strokes: editableNote.savedStrokes,
   });
@@ -51,6 +57,11 @@ export function useNoteEditor(
   const latestRevision = useRef(revision);
   // Each write sends the difference from these, so a retry also carries the strokes of a failed write.
   const storedStrokes = useRef(revision.strokes);
+  // Set at the first press of Save, before a render can disable the button.
+  const isSaveStarted = useRef(false);
+  const noteQuery = useNote(noteId);
+  // A cached result may be older than `editableNote`.
+  const savedNote = noteQuery.isFetchedAfterMount ? noteQuery.data : undefined;
   const isNew = editableNote.savedContent === null;
   const { flushWrite } = autosave;
 
@@ -74,10 +85,42 @@ export function useNoteEditor(
     autosave.scheduleWrite(() => writeDraft(nextRevision));
   }
 
+  // A screen above the editor can move the note, and Save must not move it back.
+  if (savedNote && savedNote.folderId !== base.content.folderId) {
+    setBase(replaceFolder(base, savedNote.folderId));
+    setRevision(replaceFolder(revision, savedNote.folderId));
+  }
+  const { folderId } = revision.content;
+  useEffect(() => {
+    if (latestRevision.current.content.folderId !== folderId)
+      latestRevision.current = replaceFolder(latestRevision.current, folderId);
+  }, [folderId]);
+
+  async function saveLatestRevision(onSaved: () => void): Promise<void> {
+    // The draft goes first, so that the text is stored even if the larger write fails.
+    await flushWrite();
+    const savedRevision = latestRevision.current;
+    const strokeEdits = diffStrokes(storedStrokes.current, savedRevision.strokes);
+    saveMutation.mutate(
+      { content: savedRevision.content, strokeEdits },
+      {
+        onSuccess: () => {
+          // A change can arrive during the write: closing the keyboard commits a pending autocorrection.
+          if (latestRevision.current === savedRevision) void autosave.cancelWrite().then(onSaved);
+          else void saveLatestRevision(onSaved);
+        },
+        onError: () => {
+          isSaveStarted.current = false;
+        },
+      },
+    );
+  }
+
   return {
     ...revision,
     noteId,
     isNew,
+    isDeleted: !isNew && savedNote === null,
     hasChanges: hasUnsavedChanges(revision, base, isNew),
     canSave: !isNew || !isContentEmpty(revision.content) || revision.strokes.length > 0,
     isSaving: saveMutation.isPending,
@@ -92,25 +135,15 @@ export function useNoteEditor(
     },
 
     async saveNote(onSaved) {
-      // The draft goes first, so that the text is stored even if the larger write fails.
-      await flushWrite();
-      const savedRevision = latestRevision.current;
-      const strokeEdits = diffStrokes(storedStrokes.current, savedRevision.strokes);
-      saveMutation.mutate(
-        { content: savedRevision.content, strokeEdits },
-        {
-          onSuccess: () => {
-            // A change made during the write, such as a late autocorrection, stays as a draft.
-            if (latestRevision.current === savedRevision) void autosave.cancelWrite().then(onSaved);
-            else onSaved();
-          },
-        },
-      );
+      if (isSaveStarted.current) return;
+      isSaveStarted.current = true;
+      await saveLatestRevision(onSaved);
     },
 
     async discardChanges(onDiscarded) {
       await autosave.cancelWrite();
-      discardMutation.mutate(undefined, { onSuccess: onDiscarded });
+      // After a failure the text stays on screen, so the cancelled write is scheduled again.
+      discardMutation.mutate(undefined, { onSuccess: onDiscarded, onError: () => updateRevision({}) });
     },
   };
 }

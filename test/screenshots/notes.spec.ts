@@ -12,6 +12,10 @@ test('empty notes', async ({ page }) => {
   await captureScreen(page, 'notes-new');
   await pressButton(page, /^Typed/);
   await captureScreen(page, 'notes-editor-empty');
+  await pressButton(page, 'Details');
+  await page.getByRole('textbox', { name: 'Passages' }).fill('John 22:1');
+  await pressButton(page, 'Close');
+  await captureScreen(page, 'notes-editor-unparsed-passage');
 });
 
 test('note editor', async ({ page }) => {
@@ -98,4 +102,18 @@ test('trash', async ({ page }) => {
   await pressButton(page, 'Empty trash');
   await pressButton(page, 'Delete for good');
   await captureScreen(page, 'trash-empty');
+});
+
+test('all series', async ({ page }) => {
+  await launchApp(page, { demo: '1' });
+  // The list offers All series only beyond six.
+  await page.evaluate(() =>
+    window.sheafDev.journalDatabase.run(
+      "INSERT INTO series (id, title, created_at) SELECT key, value, '2025-01-01T00:00:00.000Z' FROM json_each(?)",
+      [JSON.stringify(['Advent', 'Easter', 'Jonah', 'The Beatitudes', 'Songs for the road up to Jerusalem'])],
+    ),
+  );
+  await openTab(page, 'Notes');
+  await pressButton(page, 'All series');
+  await captureScreen(page, 'notes-series-list');
 });

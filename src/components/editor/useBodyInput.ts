@@ -1,8 +1,8 @@
-import { useEffect, useRef, useState } from 'react';
-import { Keyboard, type TextInputProps } from 'react-native';
+import { useEffect, useEffectEvent, useState } from 'react';
+import { Keyboard, Platform, type TextInputProps } from 'react-native';
 
 import { findPastedText } from '../../domain/duplicates/findPastedText';
-import { continueBullet, type TextState } from '../../domain/editor/textEdits';
+import { continueBullet, findCaretAfterReturn, type TextState } from '../../domain/editor/textEdits';
 
 type Selection = { start: number; end: number };
 
@@ -14,6 +14,7 @@ export interface BodyInput {
   /** The text, and the caret's last position. It outlasts the input's focus. */
   state: TextState;
   inputProps: TextInputProps;
+  /** Without `caretIndex` it restores the last selection. */
   startTyping(caretIndex?: number): void;
   releaseCaret(): void;
   applyEdit(edit: (state: TextState) => TextState): void;
@@ -39,24 +40,24 @@ export function useBodyInput({
   const [hasCaret, setHasCaret] = useState(isInitiallyTyping);
   const [selection, setSelection] = useState<Selection>({ start: text.length, end: text.length });
   // A selection prop that stays set makes the caret jump on Android, so it is set only to move the caret.
-  const [requestedSelection, setRequestedSelection] = useState<Selection | undefined>(selection);
-  // Counted from the end, so that an autocorrection that Return triggers does not shift it.
-  const lengthAfterReturn = useRef<number | null>(null);
+  const [isSelectionRequested, setIsSelectionRequested] = useState(true);
   const state = { text, caretIndex: Math.min(selection.end, text.length) };
 
-  // Android's Back hides the keyboard without blurring the input.
+  const handleKeyboardHide = useEffectEvent(() => {
+    // Android's Back hides the keyboard without a blur. iOS blurs the input when the user closes the keyboard,
+    // and also sends this event to a focused input, for example when a hardware keyboard connects.
+    if (isTyping && Platform.OS === 'ios') return;
+    setIsTyping(false);
+    setHasCaret(false);
+  });
   useEffect(() => {
-    const subscription = Keyboard.addListener('keyboardDidHide', () => {
-      setIsTyping(false);
-      setHasCaret(false);
-    });
+    const subscription = Keyboard.addListener('keyboardDidHide', () => handleKeyboardHide());
     return () => subscription.remove();
   }, []);
 
-  function startTyping(caretIndex = state.caretIndex): void {
-    const caret = { start: caretIndex, end: caretIndex };
-    setSelection(caret);
-    setRequestedSelection(caret);
+  function startTyping(caretIndex?: number): void {
+    if (caretIndex !== undefined) setSelection({ start: caretIndex, end: caretIndex });
+    setIsSelectionRequested(true);
     setIsTyping(true);
     setHasCaret(true);
   }
@@ -67,13 +68,12 @@ export function useBodyInput({
   }
 
   function changeText(nextText: string): void {
-    const typedState = { text: nextText, caretIndex: nextText.length - (lengthAfterReturn.current ?? 0) };
-    const nextState = lengthAfterReturn.current === null ? typedState : continueBullet(typedState);
-    lengthAfterReturn.current = null;
-    if (nextState !== typedState) return applyState(nextState);
-    setRequestedSelection(undefined);
-    onChangeText(nextText);
     const pastedText = findPastedText(text, nextText);
+    const caretIndex = pastedText === null ? findCaretAfterReturn(state, nextText) : null;
+    const nextState = caretIndex === null ? null : continueBullet({ text: nextText, caretIndex });
+    if (nextState && nextState.text !== nextText) return applyState(nextState);
+    setIsSelectionRequested(false);
+    onChangeText(nextText);
     if (pastedText !== null) onPaste?.({ pastedText, body: nextText });
   }
 
@@ -92,14 +92,11 @@ export function useBodyInput({
     },
     inputProps: {
       value: text,
-      selection: requestedSelection,
+      selection: isSelectionRequested ? selection : undefined,
       onChangeText: changeText,
-      onKeyPress: ({ nativeEvent }) => {
-        lengthAfterReturn.current = nativeEvent.key === 'Enter' ? text.length - state.caretIndex : null;
-      },
       onSelectionChange: ({ nativeEvent }) => {
         setSelection(nativeEvent.selection);
-        setRequestedSelection(undefined);
+        setIsSelectionRequested(false);
       },
       onBlur: () => setIsTyping(false),
     },

@@ -1,4 +1,10 @@
-import { continueBullet, insertQuotation, toggleBullet, type TextState } from './textEdits';
+import {
+  continueBullet,
+  findCaretAfterReturn,
+  insertQuotation,
+  toggleBullet,
+  type TextState,
+} from './textEdits';
 
 /** `|` marks the caret, in the input and in the result. */
 function applyEdit(markedText: string, edit: (state: TextState) => TextState) {
@@ -36,4 +42,14 @@ test.each([
   ['John 3:16| says\nnext', 'John 3:16 says\n> verse\n|\nnext'],
 ])('insertQuotation turns %j into %j', (input, expected) => {
   expect(applyEdit(input, (state) => insertQuotation(state, 'verse'))).toBe(expected);
+});
+
+test.each([
+  ['Return', '- one', 5, '- one\n', 6],
+  ['Return before an empty line', '- one\n\ntwo', 5, '- one\n\n\ntwo', 6],
+  ['Return with an autocorrection', '- dont\ntwo', 6, '- don’t\n\ntwo', 8],
+  ['a deletion back to the start of a line', '- one\n-', 7, '- one\n', null],
+  ['a letter', '- on', 4, '- one', null],
+])('findCaretAfterReturn classifies %s', (_edit, text, caretIndex, nextText, expectedIndex) => {
+  expect(findCaretAfterReturn({ text, caretIndex }, nextText)).toBe(expectedIndex);
 });

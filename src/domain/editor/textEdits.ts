@@ -23,6 +23,18 @@ function replaceRange(text: string, startIndex: number, endIndex: number, insert
   };
 }
 
+/**
+ * The caret's index in `nextText` when the edit ended in a line break at the caret, and null otherwise.
+ * It reads the text, since Android delivers a key event after the change, or not at all.
+ */
+export function findCaretAfterReturn({ text, caretIndex }: TextState, nextText: string): number | null {
+  // Counted from the end, so that an autocorrection that Return triggers does not shift it.
+  const nextCaretIndex = nextText.length - (text.length - caretIndex);
+  const isReturn =
+    nextText[nextCaretIndex - 1] === '\n' && nextText.split('\n').length === text.split('\n').length + 1;
+  return isReturn ? nextCaretIndex : null;
+}
+
 /** Applied just after Return: a bullet line starts another, and an empty bullet ends the list. */
 export function continueBullet(state: TextState): TextState {
   const { text, caretIndex } = state;

@@ -1,11 +1,11 @@
 import { useState, type ReactElement } from 'react';
 
-import { MissingItem } from '../../components/MissingItem';
 import { QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
 import { HeaderButton, ScreenHeader } from '../../components/ScreenHeader';
 import { useNote } from '../../hooks/useNote';
 import type { ScreenProps } from '../../models/routes/RootStackParams';
+import { DeletedNoteNotice } from './DeletedNoteNotice';
 import { NoteMenu } from './detail/NoteMenu';
 import { NoteReadingView } from './detail/NoteReadingView';
 import { ShareNoteButton } from './detail/ShareNoteButton';
@@ -29,16 +29,7 @@ export function NoteDetailScreen({ navigation, route }: ScreenProps<'NoteDetail'
   return (
     <Screen background="surface" header={<ScreenHeader actions={actions} />}>
       <QueryView query={noteQuery} layout="text">
-        {(note) =>
-          note ? (
-            <NoteReadingView note={note} onEdit={openEditor} />
-          ) : (
-            <MissingItem
-              title="This note was deleted"
-              message="You can restore it from the trash, in Settings."
-            />
-          )
-        }
+        {(note) => (note ? <NoteReadingView note={note} onEdit={openEditor} /> : <DeletedNoteNotice />)}
       </QueryView>
       {isJustSaved && (
         <SuggestionPrompt noteId={noteId} onDone={() => navigation.setParams({ isJustSaved: false })} />

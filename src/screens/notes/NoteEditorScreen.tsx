@@ -10,6 +10,7 @@ import { useNoteEditor } from '../../hooks/useNoteEditor';
 import { useServices } from '../../hooks/useServices';
 import type { EditableNote } from '../../models/Note';
 import type { ScreenProps } from '../../models/routes/RootStackParams';
+import { DeletedNoteNotice } from './DeletedNoteNotice';
 import { TypedNoteEditor } from './editor/TypedNoteEditor';
 import { HandwrittenNoteEditor } from './handwriting/HandwrittenNoteEditor';
 
@@ -27,6 +28,14 @@ function LoadedEditor({ params, noteId, editableNote }: LoadedEditorProps): Reac
     refs,
     folderId,
   });
+  // Text typed into a trashed note would be hidden with it, and purged.
+  if (editor.isDeleted) {
+    return (
+      <Screen background="surface" header={<ScreenHeader />}>
+        <DeletedNoteNotice />
+      </Screen>
+    );
+  }
   return editor.content.kind === 'typed' ? (
     <TypedNoteEditor editor={editor} />
   ) : (

@@ -15,22 +15,38 @@ import { SuggestingField } from './SuggestingField';
 
 const PASSAGE_ERROR = 'That passage wasn’t found. Write it like Romans 5:1-11, or clear it.';
 
+interface NoteDetailsSheetProps {
+  editor: NoteEditor;
+  /** The passage field's text while it does not parse. The parent keeps it, so that it outlasts the sheet. */
+  unparsedPassages: string | null;
+  onChangeUnparsedPassages(text: string | null): void;
+  onClose(): void;
+}
+
 /** Each field changes the note as it is typed, so closing the sheet loses nothing. */
-export function NoteDetailsSheet({ editor, onClose }: { editor: NoteEditor; onClose(): void }): ReactElement {
+export function NoteDetailsSheet({
+  editor,
+  unparsedPassages,
+  onChangeUnparsedPassages,
+  onClose,
+}: NoteDetailsSheetProps): ReactElement {
   const { content, updateContent } = editor;
   const recentValues = useRecentNoteValues().data;
-  const [passageState, setPassageState] = useState<'valid' | 'incomplete' | 'invalid'>('valid');
+  const [initialRefs] = useState(content.refs);
+  const [isTypingPassages, setIsTypingPassages] = useState(false);
 
   function changePassages(text: string): void {
     const refs = parseReferenceField(text);
     const isValid = refs.length > 0 || text.trim() === '';
-    setPassageState(isValid ? 'valid' : 'incomplete');
-    if (isValid) updateContent({ refs });
+    setIsTypingPassages(true);
+    onChangeUnparsedPassages(isValid ? null : text);
+    // "John 22" is typed through "John 2", which must not stay as the passage.
+    updateContent({ refs: isValid ? refs : initialRefs });
   }
 
-  function checkPassages(): boolean {
-    if (passageState !== 'valid') setPassageState('invalid');
-    return passageState === 'valid';
+  function submitDetails(): void {
+    setIsTypingPassages(false);
+    if (unparsedPassages === null) onClose();
   }
 
   return (
@@ -45,11 +61,11 @@ export function NoteDetailsSheet({ editor, onClose }: { editor: NoteEditor; onCl
       <SuggestingField
         label="Passages"
         placeholder="Romans 5:1-11"
-        initialValue={formatReferences(content.refs)}
+        initialValue={unparsedPassages ?? formatReferences(content.refs)}
         suggestions={recentValues?.passages ?? []}
-        error={passageState === 'invalid' ? PASSAGE_ERROR : null}
+        error={unparsedPassages !== null && !isTypingPassages ? PASSAGE_ERROR : null}
         onChange={changePassages}
-        onBlur={checkPassages}
+        onBlur={() => setIsTypingPassages(false)}
       />
       <SuggestingField
         label="Church"
@@ -75,7 +91,7 @@ export function NoteDetailsSheet({ editor, onClose }: { editor: NoteEditor; onCl
           />
         </ChipRow>
       </Stack>
-      <Button label="Done" onPress={() => checkPassages() && onClose()} />
+      <Button label="Done" onPress={submitDetails} />
     </Sheet>
   );
 }

@@ -30,6 +30,7 @@ export function NoteHeading({
   const { content, updateContent } = editor;
   const currentDate = useCurrentDate();
   const [openSheet, setOpenSheet] = useState<'date' | 'details' | null>(null);
+  const [unparsedPassages, setUnparsedPassages] = useState<string | null>(null);
   const openDetails = (): void => setOpenSheet('details');
   const closeSheet = (): void => setOpenSheet(null);
   const dateLabel = formatRecentDate(content.date, currentDate);
@@ -45,8 +46,9 @@ export function NoteHeading({
             value={content.title}
             multiline
             scrollEnabled={false}
-            submitBehavior="blurAndSubmit"
-            returnKeyType="next"
+            // A blur would start to close the keyboard, and its late hide event would end typing in the body.
+            submitBehavior={onSubmitTitle ? 'submit' : 'blurAndSubmit'}
+            returnKeyType={onSubmitTitle ? 'next' : 'done'}
             onChangeText={(title) => updateContent({ title: title.replace(/\s*\n\s*/g, ' ') })}
             onFocus={onFocusTitle}
             onSubmitEditing={onSubmitTitle}
@@ -65,6 +67,14 @@ export function NoteHeading({
         {content.refs.length > 0 && (
           <Tag label={formatReferences(content.refs)} tone="primary" onPress={openDetails} />
         )}
+        {unparsedPassages !== null && (
+          <Tag
+            label={`Not found: ${unparsedPassages}`}
+            icon="alert-circle"
+            tone="accent"
+            onPress={openDetails}
+          />
+        )}
         <Tag label="Details" icon="sliders" onPress={openDetails} />
       </ChipRow>
       {openSheet === 'date' && (
@@ -76,7 +86,14 @@ export function NoteHeading({
           onClose={closeSheet}
         />
       )}
-      {openSheet === 'details' && <NoteDetailsSheet editor={editor} onClose={closeSheet} />}
+      {openSheet === 'details' && (
+        <NoteDetailsSheet
+          editor={editor}
+          unparsedPassages={unparsedPassages}
+          onChangeUnparsedPassages={setUnparsedPassages}
+          onClose={closeSheet}
+        />
+      )}
     </Stack>
   );
 }
