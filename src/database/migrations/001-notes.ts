@@ -62,7 +62,7 @@ export const notesMigration: Migration = {
       theme TEXT NOT NULL,
       PRIMARY KEY (note_id, theme_key)
     ) STRICT, WITHOUT ROWID;
-    CREATE INDEX note_themes_by_theme ON note_themes (theme_key);
+    CREATE INDEX note_themes_by_theme ON note_themes (theme_key, theme);
 
     -- note_id has no foreign key: the draft of a new note precedes its row in notes.
     CREATE TABLE note_drafts (
