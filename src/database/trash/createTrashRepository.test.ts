@@ -46,6 +46,8 @@ test('purges a note and its draft after 30 days', async () => {
   expect(await createNoteRepository(context).getEditableNote(NOTE.id)).toEqual({
     savedContent: null,
     draftContent: null,
+    savedStrokes: [],
+    draftStrokes: [],
   });
 });
 
