@@ -1,7 +1,7 @@
 import { requireNativeModule } from 'expo';
 import { Asset } from 'expo-asset';
 import { Directory, File, Paths } from 'expo-file-system';
-import { openDatabaseAsync } from 'expo-sqlite';
+import { openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
 import { Platform } from 'react-native';
 
 import lexiconAssetId from '../../../assets/lexicon.db';
@@ -10,6 +10,7 @@ import type { AppServices } from '../AppServices';
 import { createSqlDatabase } from '../createSqlDatabase';
 import type { SqlConnection } from '../SqlDatabase';
 import { createExpoConnection } from './createExpoConnection';
+import { createReadOnlyExpoConnection } from './createReadOnlyExpoConnection';
 
 /** Implemented in modules/backup-exclusion. */
 interface BackupExclusionModule {
@@ -26,15 +27,14 @@ async function prepareDatabaseDirectory(): Promise<Directory> {
   return directory;
 }
 
-async function openConnection(fileName: string): Promise<SqlConnection> {
+function openDatabase(fileName: string): Promise<SQLiteDatabase> {
   // Finalising on close frees FTS5's own statements twice (expo/expo#38168).
-  const options = { finalizeUnusedStatementsBeforeClosing: false };
-  return createExpoConnection(await openDatabaseAsync(fileName, options));
+  return openDatabaseAsync(fileName, { finalizeUnusedStatementsBeforeClosing: false });
 }
 
 async function openJournal(): Promise<SqlConnection> {
   await prepareDatabaseDirectory();
-  return openConnection('journal.db');
+  return createExpoConnection(await openDatabase('journal.db'));
 }
 
 /** The copy is named after the asset's hash, so that an upgrade replaces it. */
@@ -53,7 +53,7 @@ async function openBundledDatabase(name: string, assetId: number): Promise<SqlCo
     await new File(localUri).copy(partialFile);
     partialFile.rename(file.name);
   }
-  return openConnection(file.name);
+  return createReadOnlyExpoConnection(await openDatabase(file.name));
 }
 
 export function openExpoDatabases(): Pick<
