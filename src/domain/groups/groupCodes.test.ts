@@ -21,3 +21,7 @@ test('returns null or a canonical code for arbitrary input', () => {
   const input = fc.oneof(fc.string({ unit: 'binary' }), fc.stringMatching(/^[a-z0-9 -]{5,9}$/));
   fc.assert(fc.property(input, (text) => /^[A-HJ-NP-Z2-9]{6}$/.test(parseGroupCode(text) ?? 'AAAAAA')));
 });
+
+test.each(['sheaf://join/', 'K7-', ' '])('rejects %j repeated 100,000 times', (fragment) => {
+  expect(parseGroupCode(fragment.repeat(100_000))).toBeNull();
+});

@@ -38,6 +38,13 @@ describe('buildSchedule', () => {
     );
   });
 
+  test.each(['Psalm 23\n', 'Psalm 1-150; ', '1 ', '\n'])(
+    'returns an error for %j repeated 10,000 times',
+    (fragment) => {
+      expect(buildSchedule({ kind: 'passages', text: fragment.repeat(10_000) }).error).toBeDefined();
+    },
+  );
+
   test.each(['starter', 'yearly'] as const)('gives a %s schedule that the contract accepts', (kind) => {
     const days = buildSchedule({ kind }).schedule?.map((refs) => ({ date: '2027-01-11', refs }));
     expect(createGroupRequestSchema.safeParse({ title: 'A', displayName: 'B', days }).error).toBeUndefined();

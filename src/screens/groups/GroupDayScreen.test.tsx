@@ -28,7 +28,7 @@ async function renderWithOtherPost(text: string): Promise<void> {
 test("shows another member's post on the next poll", async () => {
   await fixture.renderGroupScreen('GroupDay');
   await screen.findByText('No posts yet');
-  await fixture.other.addPost(fixture.otherGroup.id, 'Just read it');
+  await act(() => fixture.other.addPost(fixture.otherGroup.id, 'Just read it'));
   expect(await screen.findByText('Just read it')).toBeOnTheScreen();
 });
 

@@ -95,6 +95,17 @@ test('marks the plan day read on Amen', async () => {
   expect((await createPlanRepository(context).getReading(planDay))?.day.readAt).toEqual(expect.any(String));
 });
 
+test('stays in prayer and says so when the plan day cannot be marked', async () => {
+  jest.spyOn(console, 'warn').mockImplementation(() => undefined);
+  const context = await renderSession({ planDay: { planId: 'starter', dayIndex: 0 } });
+  await writeReflection('Hope');
+  await pressControl('Save reflection');
+  await injectWriteFailure(services.journalDatabase, 'plan_days');
+  await pressControl('Amen');
+  expect(await screen.findByText(/couldn’t be saved/)).toBeOnTheScreen();
+  expect((await createStudyRepository(context).getActiveSession())?.state).toBe('praying');
+});
+
 test('offers a prayer on the passage', async () => {
   await renderSession();
   await writeReflection('Hope');

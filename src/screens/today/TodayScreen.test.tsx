@@ -5,6 +5,7 @@ import { buildNoteContent } from '../../../test/factories/buildNoteContent';
 import { buildPrayerContent } from '../../../test/factories/buildPrayerContent';
 import { buildStudyOptions } from '../../../test/factories/buildStudyOptions';
 import { FakeClock } from '../../../test/fakes/FakeClock';
+import { injectWriteFailure } from '../../../test/injectWriteFailure';
 import { pressControl } from '../../../test/pressControl';
 import { renderScreen, setAppState } from '../../../test/renderScreen';
 import { createNoteRepository } from '../../database/notes/createNoteRepository';
@@ -104,6 +105,16 @@ describe('follow-up card', () => {
     await waitFor(() => expect(screen.queryByText(`“${LESSON}”`)).toBeNull());
     await pressControl('Undo');
     expect(await screen.findByText(`“${LESSON}”`)).toBeOnTheScreen();
+  });
+
+  it('stays and reports the failure when Not now cannot be saved', async () => {
+    const { context } = await renderScreen('Today', { seed: saveOldLesson });
+    await screen.findByText(`“${LESSON}”`);
+    await injectWriteFailure(context.database, 'follow_ups');
+    jest.spyOn(console, 'warn').mockImplementationOnce(() => undefined);
+    await pressControl('Not now');
+    expect(await screen.findByText(/couldn’t be saved/)).toBeOnTheScreen();
+    expect(screen.getByText(`“${LESSON}”`)).toBeOnTheScreen();
   });
 
   it('stays away a month after Don’t ask again', async () => {
