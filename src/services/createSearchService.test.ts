@@ -125,6 +125,13 @@ test('combines the speaker, book, theme and date filters without a query', async
   expect(await listTitles('', { speakers: OKAFOR, book: 45, theme: 'hope', dates })).toEqual(['Expected']);
 });
 
+test('filters an answer by the date of the answer, not of its prayer', async () => {
+  await seedPrayer(context, { title: 'Hope for Ben' }, 'prayer');
+  await createPrayerRepository(context).recordAnswer('prayer', { text: 'Hope returned', date: '2027-02-01' });
+  const dates = { startDate: '2027-01-01', endDate: '2027-01-31' };
+  expect(await listKinds('hope', { dates })).toEqual(['prayer']);
+});
+
 test('filters a series by its notes', async () => {
   const noteId = await saveTestNote(context, { speaker: 'Lindqvist' });
   await createSeriesRepository(context).createSeries('Ascent', [noteId]);

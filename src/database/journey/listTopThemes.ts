@@ -19,12 +19,14 @@ export function listTopThemes(
   const prayerCondition = range
     ? `prayer_id IN (SELECT id FROM ${sources.prayers} WHERE date BETWEEN :startDate AND :endDate)`
     : 'TRUE';
+  // Notes are grouped along their index first, so that the outer sort has one row per theme of theirs.
   return database.getAll(
-    `SELECT min(theme) AS label, count(*) AS count
+    `SELECT min(theme) AS label, sum(count) AS count
      FROM (
-       SELECT theme_key, theme FROM note_themes WHERE ${noteCondition}
+       SELECT theme_key, min(theme) AS theme, count(*) AS count
+       FROM note_themes WHERE ${noteCondition} GROUP BY theme_key
        UNION ALL
-       SELECT theme_key, theme FROM ${sources.themes} WHERE ${prayerCondition}
+       SELECT theme_key, theme, 1 FROM ${sources.themes} WHERE ${prayerCondition}
      )
      GROUP BY theme_key
      ORDER BY count DESC, theme_key
