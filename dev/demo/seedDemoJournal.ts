@@ -1,6 +1,9 @@
+import { createBackupStatusRepository } from '../../src/database/backup/createBackupStatusRepository';
 import { createHighlightRepository } from '../../src/database/bible/createHighlightRepository';
+import { createReadingDayRepository } from '../../src/database/bible/createReadingDayRepository';
 import { createFolderRepository } from '../../src/database/folders/createFolderRepository';
 import { createNoteRepository } from '../../src/database/notes/createNoteRepository';
+import { createPlanRepository } from '../../src/database/plans/createPlanRepository';
 import { createPrayerLogRepository } from '../../src/database/prayers/createPrayerLogRepository';
 import { createPrayerRepository } from '../../src/database/prayers/createPrayerRepository';
 import type { RepositoryContext } from '../../src/database/RepositoryContext';
@@ -20,6 +23,13 @@ import demoReflections from './demoReflections.json';
 
 /** The day after the newest entry of the demo files. The evaluation questions are asked on it. */
 const DEMO_DATE = '2027-01-11';
+
+const PLAN_START_DATE = '2027-01-01';
+/** January 1 to 10, less the 7th. */
+const READ_DAY_INDEXES = [0, 1, 2, 3, 4, 5, 7, 8, 9];
+const BACKUP_DATE = '2027-01-04';
+
+const READING_DURATION_SECONDS = 300;
 
 const MINUTE_MS = 60_000;
 
@@ -91,6 +101,30 @@ async function seedHighlights(context: SeedContext): Promise<void> {
   }
 }
 
+/** Each sermon's passage is read on the day before it. */
+async function seedReadingDays(context: SeedContext): Promise<void> {
+  for (const { date, passage } of demoNotes) {
+    context.setDate(addCalendarDays(date, -1));
+    for (const ref of parsePassage(passage)) {
+      await createReadingDayRepository(context).addReadingTime(ref, READING_DURATION_SECONDS);
+    }
+  }
+}
+
+async function seedPlan(context: SeedContext): Promise<void> {
+  const plans = createPlanRepository(context);
+  await plans.setStartDate('yearly', context.setDate(PLAN_START_DATE));
+  for (const dayIndex of READ_DAY_INDEXES) {
+    context.setDate(addCalendarDays(PLAN_START_DATE, dayIndex));
+    await plans.setDayRead('yearly', dayIndex, true);
+  }
+}
+
+async function seedBackupStatus(context: SeedContext): Promise<void> {
+  context.setDate(BACKUP_DATE);
+  await createBackupStatusRepository(context).recordBackup(context.clock.getNow().toISOString());
+}
+
 /**
  * Writes a model-written journal of about 14 months that ends before the clock's date. Its dates move by
  * whole weeks, so that Sundays stay Sundays.
@@ -112,4 +146,7 @@ export async function seedDemoJournal(context: RepositoryContext): Promise<void>
   await seedPrayers(seedContext);
   await seedReflections(seedContext);
   await seedHighlights(seedContext);
+  await seedReadingDays(seedContext);
+  await seedPlan(seedContext);
+  await seedBackupStatus(seedContext);
 }
