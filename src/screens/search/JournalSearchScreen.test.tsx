@@ -26,7 +26,7 @@ function findResult(name: RegExp): Promise<unknown> {
 }
 
 async function waitForNoResult(name: RegExp): Promise<void> {
-  await waitFor(() => expect(screen.queryByRole('button', { name })).toBeNull());
+  await waitFor(() => expect(screen.queryByRole('button', { name })).not.toBeOnTheScreen());
 }
 
 /** Only Android has the button, so on iOS this presses the on-screen control with the same effect. */
