@@ -19,6 +19,7 @@ interface EditorToolbarProps {
 export function EditorToolbar({ children, matches, onOpenReference }: EditorToolbarProps): ReactElement {
   const scrollViewRef = useRef<ScrollView>(null);
   const refsByLabel = new Map(matches.map(({ refs }) => [formatReferences(refs), refs]));
+  const scrollToNewest = (): void => scrollViewRef.current?.scrollToEnd({ animated: false });
   return (
     <>
       <Divider />
@@ -29,7 +30,8 @@ export function EditorToolbar({ children, matches, onOpenReference }: EditorTool
           horizontal
           showsHorizontalScrollIndicator={false}
           keyboardShouldPersistTaps="always"
-          onContentSizeChange={() => scrollViewRef.current?.scrollToEnd({ animated: false })}
+          onLayout={scrollToNewest}
+          onContentSizeChange={scrollToNewest}
           contentContainerStyle={styles.chips}
         >
           {[...refsByLabel].map(([label, refs]) => (

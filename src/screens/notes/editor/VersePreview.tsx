@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
 import { VerseText } from '../../../components/bible/VerseText';
@@ -11,6 +11,9 @@ import { usePassage } from '../../../hooks/useScripture';
 import type { Passage } from '../../../models/BibleVerse';
 import type { VerseRef } from '../../../models/VerseRef';
 
+/** In a shorter window the keyboard and a second line would leave the body almost no room. */
+const MIN_TWO_LINE_WINDOW_HEIGHT = 700;
+
 interface VersePreviewProps {
   refs: VerseRef[];
   onInsert(passage: Passage): void;
@@ -20,6 +23,8 @@ interface VersePreviewProps {
 /** The text of the reference at the caret. */
 export function VersePreview({ refs, onInsert, onOpen }: VersePreviewProps): ReactElement | null {
   const { data: passage, isError } = usePassage(refs);
+  const { height, fontScale } = useWindowDimensions();
+  const lineCount = height / fontScale < MIN_TWO_LINE_WINDOW_HEIGHT ? 1 : 2;
   if (!passage && !isError) return null;
   return (
     <Card tone="primary" style={styles.card}>
@@ -32,7 +37,7 @@ export function VersePreview({ refs, onInsert, onOpen }: VersePreviewProps): Rea
         ) : null}
         <Button label="Open" variant="link" size="small" onPress={onOpen} />
       </Row>
-      {passage && <VerseText content={passage} variant="excerpt" numberOfLines={2} />}
+      {passage && <VerseText content={passage} variant="excerpt" numberOfLines={lineCount} />}
     </Card>
   );
 }
