@@ -51,7 +51,7 @@ export function PrayerCard({ prayer, currentDate }: PrayerCardProps): ReactEleme
         <Stack gap="none" isFlexible>
           <Row>
             {prayer.isPrivate && <Icon name="lock" size="small" />}
-            <AppText variant="heading" numberOfLines={2}>
+            <AppText variant="heading" numberOfLines={3}>
               {prayer.title}
             </AppText>
           </Row>

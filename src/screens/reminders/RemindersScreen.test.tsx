@@ -2,6 +2,7 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { createTestServices } from '../../../test/createTestServices';
 import { buildReminder } from '../../../test/factories/buildReminder';
+import { injectWriteFailure } from '../../../test/injectWriteFailure';
 import { pickDateTime } from '../../../test/pickDateTime';
 import { pressControl } from '../../../test/pressControl';
 import { renderScreen, setAppState } from '../../../test/renderScreen';
@@ -102,3 +103,19 @@ test('a locked private prayer’s reminder is absent', async () => {
   await renderScreen(ROUTE, { seed: (context) => seedReminder(context, true) });
   expect(await screen.findAllByText('No reminders')).toHaveLength(2);
 });
+
+test.each(['Save reminder', 'Remove reminder'])(
+  'a failure of %s is reported, and the reminder stays',
+  async (action) => {
+    const { context } = await renderScreen(ROUTE, { seed: seedReminder });
+    await injectWriteFailure(context.database, 'reminders');
+    jest.spyOn(console, 'warn').mockImplementationOnce(() => undefined);
+    await pressControl(/^Mum’s recovery/);
+    await pressControl('Saturday', 'checkbox');
+    await pressControl(action);
+    expect(await screen.findByText(/couldn’t be saved/, { includeHiddenElements: true })).toBeOnTheScreen();
+    expect(await createReminderRepository(context).listReminders()).toMatchObject([
+      { weekdays: buildReminder().weekdays },
+    ]);
+  },
+);

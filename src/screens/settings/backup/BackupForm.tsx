@@ -97,7 +97,7 @@ export function BackupForm({ onSaved }: { onSaved(fileName: string): void }): Re
         </ListGroup>
         <PasswordField
           label="Password"
-          hint={`At least ${MIN_PASSWORD_LENGTH} characters`}
+          hint={`At least ${MIN_PASSWORD_LENGTH} characters. Sheaf can’t reset it.`}
           error={
             isSubmitted && validation === 'tooShort' ? `Use at least ${MIN_PASSWORD_LENGTH} characters` : null
           }
