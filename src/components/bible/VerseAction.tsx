@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { RADIUS, SIZES, SPACING } from '../../constants/dimensions';
+import { BAR_MAX_FONT_SCALE } from '../../constants/typography';
 import { createThemedStyles } from '../../hooks/createThemedStyles';
 import { AppPressable } from '../AppPressable';
 import { AppText } from '../AppText';
@@ -21,7 +22,7 @@ export function VerseAction({ icon, label, isDisabled, onPress }: VerseActionPro
       <View style={styles.tile}>
         <Icon name={icon} color="primary" />
       </View>
-      <AppText variant="tag" isCentered>
+      <AppText variant="tag" isCentered maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}>
         {label}
       </AppText>
     </AppPressable>

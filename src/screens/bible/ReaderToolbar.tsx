@@ -50,7 +50,6 @@ const useStyles = createThemedStyles((colors) => ({
   content: { alignSelf: 'center', width: '100%', maxWidth: SIZES.maxContentWidth },
   button: {
     flexGrow: 1,
-
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
