@@ -1,4 +1,3 @@
-import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 
 import { countCodePoints, isStorableText } from '../../../contract/fields';
@@ -8,6 +7,7 @@ import type { Group, GroupStatus } from '../../models/Group';
 import type { GroupFailure } from '../../models/GroupAction';
 import { toCalendarDate } from '../dates/calendarDates';
 import { formatRecentDate } from '../dates/formatDates';
+import { formatTimeOfDay, toTimeOfDay } from '../reminders/reminderSchedules';
 import { formatCount } from '../text/formatText';
 import { getCurrentMembers } from './groupRules';
 
@@ -60,10 +60,12 @@ export function formatReaderCount(readerCount: number, memberCount: number): str
   return `${readerCount} of ${memberCount} ${readerCount === 1 ? 'has' : 'have'} read`;
 }
 
-/** `8:12 AM` on `currentDate`, and `Jan 10` on another. */
+/** The time in the device's locale on `currentDate`, and `Jan 10` on another. */
 export function formatPostTime(createdAt: Timestamp, currentDate: CalendarDate): string {
   const date = toCalendarDate(createdAt);
-  return date === currentDate ? format(parseISO(createdAt), 'h:mm a') : formatRecentDate(date, currentDate);
+  return date === currentDate
+    ? formatTimeOfDay(toTimeOfDay(parseISO(createdAt)))
+    : formatRecentDate(date, currentDate);
 }
 
 /** Null when `text` is blank or the contract accepts it. */
