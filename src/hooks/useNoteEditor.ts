@@ -96,23 +96,11 @@ export function useNoteEditor(
       latestRevision.current = replaceFolder(latestRevision.current, folderId);
   }, [folderId]);
 
-  async function saveLatestRevision(onSaved: () => void): Promise<void> {
-    // The draft goes first, so that the text is stored even if the larger write fails.
-    await flushWrite();
-    const savedRevision = latestRevision.current;
-    const strokeEdits = diffStrokes(storedStrokes.current, savedRevision.strokes);
-    saveMutation.mutate(
-      { content: savedRevision.content, strokeEdits },
-      {
-        onSuccess: () => {
-          // A change can arrive during the write: closing the keyboard commits a pending autocorrection.
-          if (latestRevision.current === savedRevision) void autosave.cancelWrite().then(onSaved);
-          else void saveLatestRevision(onSaved);
-        },
-        onError: () => {
-          isSaveStarted.current = false;
-        },
-      },
+  /** Resolves to false on a failure, which the mutation reports, and stays pending once the editor has closed. */
+  function saveRevision({ content, strokes }: NoteRevision): Promise<boolean> {
+    const strokeEdits = diffStrokes(storedStrokes.current, strokes);
+    return new Promise((resolve) =>
+      saveMutation.mutate({ content, strokeEdits }, { onSettled: (_data, error) => resolve(error === null) }),
     );
   }
 
@@ -137,7 +125,19 @@ export function useNoteEditor(
     async saveNote(onSaved) {
       if (isSaveStarted.current) return;
       isSaveStarted.current = true;
-      await saveLatestRevision(onSaved);
+      let savedRevision: NoteRevision | undefined;
+      // A change can arrive during the write: closing the keyboard commits a pending autocorrection.
+      while (savedRevision !== latestRevision.current) {
+        // The draft goes first, so that the text is stored even if the larger write fails.
+        await flushWrite();
+        savedRevision = latestRevision.current;
+        if (!(await saveRevision(savedRevision))) {
+          isSaveStarted.current = false;
+          return;
+        }
+      }
+      await autosave.cancelWrite();
+      onSaved();
     },
 
     async discardChanges(onDiscarded) {

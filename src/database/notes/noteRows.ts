@@ -34,32 +34,17 @@ export interface SummaryRow extends Pick<
 /** A note with a draft is summarised by its draft, under the date by which it is sorted. */
 export function toNoteSummary(row: SummaryRow): NoteSummary {
   const { id, date } = row;
-  if (row.draftContent !== null) {
-    const draft = JSON.parse(row.draftContent) as NoteContent;
-    const { kind, title, speaker, themes } = draft;
-    return {
-      id,
-      date,
-      kind,
-      title,
-      speaker,
-      themes,
-      passages: getPassages(draft),
-      excerpt: getExcerpt(draft),
-      hasDraft: true,
-    };
-  }
-  const { kind, title, speaker, excerpt } = row;
-  const themes = JSON.parse(row.themes) as string[];
+  const draft = row.draftContent === null ? null : (JSON.parse(row.draftContent) as NoteContent);
+  const { kind, title, speaker } = draft ?? row;
   return {
     id,
     date,
     kind,
     title,
     speaker,
-    themes,
-    passages: JSON.parse(row.passages) as VerseRef[],
-    excerpt,
-    hasDraft: false,
+    themes: draft ? draft.themes : (JSON.parse(row.themes) as string[]),
+    passages: draft ? getPassages(draft) : (JSON.parse(row.passages) as VerseRef[]),
+    excerpt: draft ? getExcerpt(draft) : row.excerpt,
+    hasDraft: draft !== null,
   };
 }
