@@ -34,7 +34,7 @@ export function PrayerStep({ session }: { session: StudySession }): ReactElement
 
   return (
     <Screen
-      header={<StudyHeader session={session} />}
+      header={<StudyHeader session={session} onFinish={finishSession} />}
       footer={
         <ScreenFooter>
           <Button

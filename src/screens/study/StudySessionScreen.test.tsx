@@ -95,6 +95,16 @@ test('marks the plan day read on Amen', async () => {
   expect((await createPlanRepository(context).getReading(planDay))?.day.readAt).toEqual(expect.any(String));
 });
 
+test('offers to finish, and not to leave the timer running, on Close during prayer', async () => {
+  await renderSession();
+  await writeReflection('Hope');
+  await pressControl('Save reflection');
+  await screen.findByRole('button', { name: 'Amen' });
+  await pressControl('Close');
+  await screen.findByRole('button', { name: /^Finish study/ });
+  expect(screen.queryByRole('button', { name: /^Come back later/ })).not.toBeOnTheScreen();
+});
+
 test('stays in prayer and says so when the plan day cannot be marked', async () => {
   jest.spyOn(console, 'warn').mockImplementation(() => undefined);
   const context = await renderSession({ planDay: { planId: 'starter', dayIndex: 0 } });
