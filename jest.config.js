@@ -1,3 +1,6 @@
+// Reminder times follow the locale. Jest's worker processes inherit this one.
+process.env.LC_ALL = 'en_US.UTF-8';
+
 const sharedOptions = {
   testPathIgnorePatterns: ['/node_modules/', '/dist/'],
   setupFiles: ['<rootDir>/test/setupShared.ts'],
