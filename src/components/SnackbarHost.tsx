@@ -16,11 +16,13 @@ export function SnackbarHost(): ReactElement | null {
   const insets = useSafeAreaInsets();
   const keyboardHeight = useKeyboardState((keyboard) => keyboard.height);
   const clearance = useSnackbarStore((state) => state.clearance);
+  const hasFloatingButton = useSnackbarStore((state) => state.hasFloatingButton);
   const snackbar = useSnackbar();
   if (!snackbar) return null;
 
   const { message, action } = snackbar;
-  const bottom = Math.max(clearance + keyboardHeight, insets.bottom) + SPACING.lg;
+  const buttonClearance = hasFloatingButton ? SIZES.button + SPACING.md : 0;
+  const bottom = Math.max(clearance + keyboardHeight, insets.bottom) + buttonClearance + SPACING.lg;
   return (
     <View style={[styles.container, { bottom }]}>
       <Row role="status" style={[styles.bar, !action && styles.passThrough]}>
