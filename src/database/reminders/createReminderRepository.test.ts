@@ -1,5 +1,9 @@
+import { seedGroup } from '../../../test/backup/seedGroup';
 import { createPrayerFixture, type PrayerFixture } from '../../../test/createPrayerFixture';
 import { buildReminder } from '../../../test/factories/buildReminder';
+import { createTestContext } from '../../../test/createTestContext';
+import { createGroupRepository } from '../groups/createGroupRepository';
+import { createReminderRepository } from './createReminderRepository';
 
 async function createFixtureWithDailyReminders(reminderCount: number): Promise<PrayerFixture> {
   const fixture = await createPrayerFixture();
@@ -57,3 +61,20 @@ test('titles a plan reminder with its plan', async () => {
   await reminders.saveReminder(buildReminder({ target: { type: 'plan', id: 'yearly' } }));
   expect(await reminders.listReminders()).toMatchObject([{ title: 'Bible in a year' }]);
 });
+
+test.each([
+  ['member', 1],
+  ['removed', 0],
+] as const)(
+  "with group access '%s', schedules %i of that group's reminders",
+  async (access, expectedCount) => {
+    const context = await createTestContext();
+    await seedGroup(context);
+    const groups = createGroupRepository(context);
+    const groupId = (await groups.listGroups())[0]!.id;
+    const reminders = createReminderRepository(context);
+    await reminders.saveReminder(buildReminder({ target: { type: 'plan', id: groupId } }));
+    await groups.setAccess(groupId, access);
+    expect(await reminders.listNotifiableReminders()).toHaveLength(expectedCount);
+  },
+);

@@ -20,7 +20,10 @@ export type ReminderSaveResult = 'saved' | 'limitExceeded';
 export interface ReminderRepository {
   /** The accessible reminders, ordered by time. */
   listReminders(): Promise<TitledReminder[]>;
-  /** Every reminder, for scheduling. A private prayer's has a null title whatever the lock state. */
+  /**
+   * The reminders to schedule: all but those of a group that this device has lost access to. A private
+   * prayer's has a null title whatever the lock state.
+   */
   listNotifiableReminders(): Promise<TitledReminder[]>;
   /** Inserts or updates. Writes nothing when the system could not hold every notification. */
   saveReminder(reminder: Reminder): Promise<ReminderSaveResult>;
@@ -56,7 +59,15 @@ export function createReminderRepository(context: RepositoryContext): ReminderRe
         return reminders.filter(({ target, title }) => target.type === 'wordOfDay' || title !== null);
       }),
 
-    listNotifiableReminders: () => selectReminders(database, PUBLIC_PRAYER_SOURCES),
+    async listNotifiableReminders() {
+      const reminders = await selectReminders(database, PUBLIC_PRAYER_SOURCES);
+      const formerGroups = await database.getAll<{ id: string }>(
+        "SELECT id FROM groups WHERE access <> 'member'",
+      );
+      return reminders.filter(
+        ({ target }) => target.type !== 'plan' || !formerGroups.some(({ id }) => id === target.id),
+      );
+    },
 
     saveReminder: ({ id, target, time, weekdays: selectedWeekdays }) =>
       database.runTransaction(async (transaction) => {
