@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { SIZES, SPACING } from '../constants/dimensions';
+import { CONTENT_COLUMN, SIZES, SPACING } from '../constants/dimensions';
 import { createThemedStyles } from '../hooks/createThemedStyles';
 import { useBottomInset } from '../hooks/useBottomInset';
 import { useSnackbarClearance } from '../hooks/useSnackbarClearance';
@@ -71,9 +71,7 @@ const useStyles = createThemedStyles((colors) => ({
   surface: { backgroundColor: colors.surface },
   footer: { borderTopWidth: SIZES.border, borderTopColor: colors.border },
   footerContent: {
-    alignSelf: 'center',
-    width: '100%',
-    maxWidth: SIZES.maxContentWidth,
+    ...CONTENT_COLUMN,
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.md,
   },

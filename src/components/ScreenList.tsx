@@ -3,7 +3,7 @@ import type { ReactElement, Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
-import { SIZES, SPACING } from '../constants/dimensions';
+import { CONTENT_COLUMN, SPACING } from '../constants/dimensions';
 import { useContentPadding } from './useContentPadding';
 
 export interface PagedQuery {
@@ -52,7 +52,7 @@ export function ScreenList<Item>({
 }
 
 const styles = StyleSheet.create({
-  column: { flex: 1, alignSelf: 'center', width: '100%', maxWidth: SIZES.maxContentWidth },
+  column: { flex: 1, ...CONTENT_COLUMN },
   header: { paddingBottom: SPACING.md },
   itemGap: { height: SPACING.md },
 });

@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
-import { SIZES, SPACING } from '../constants/dimensions';
+import { CONTENT_COLUMN, SPACING } from '../constants/dimensions';
 import { useFooterHeight } from './Screen';
 import { useContentPadding } from './useContentPadding';
 
@@ -37,9 +37,7 @@ export function ScrollContent({
 const styles = StyleSheet.create({
   content: {
     flexGrow: 1,
-    alignSelf: 'center',
-    width: '100%',
-    maxWidth: SIZES.maxContentWidth,
+    ...CONTENT_COLUMN,
     gap: SPACING.md,
     padding: SPACING.lg,
   },

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View, type DimensionValue } from 'react-native';
 
-import { RADIUS, SIZES, SPACING } from '../constants/dimensions';
+import { CONTENT_COLUMN, RADIUS, SPACING } from '../constants/dimensions';
 import { createThemedStyles } from '../hooks/createThemedStyles';
 import { Card } from './Card';
 import { Stack } from './Stack';
@@ -33,9 +33,7 @@ export function Skeleton({ layout = 'cards' }: { layout?: SkeletonLayout }): Rea
 const useStyles = createThemedStyles((colors) => ({
   screen: {
     flex: 1,
-    alignSelf: 'center',
-    width: '100%',
-    maxWidth: SIZES.maxContentWidth,
+    ...CONTENT_COLUMN,
     padding: SPACING.lg,
     overflow: 'hidden',
   },

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { FLOATING_SHADOW, RADIUS, SIZES, SPACING } from '../constants/dimensions';
+import { CONTENT_COLUMN, FLOATING_SHADOW, RADIUS, SIZES, SPACING } from '../constants/dimensions';
 import { createThemedStyles } from '../hooks/createThemedStyles';
 import { useSnackbar } from '../hooks/useSnackbar';
 import { hideSnackbar, useSnackbarStore } from '../stores/snackbarStore';
@@ -50,9 +50,7 @@ export function SnackbarHost(): ReactElement | null {
 const useStyles = createThemedStyles((colors) => ({
   container: { position: 'absolute', left: SPACING.lg, right: SPACING.lg, pointerEvents: 'box-none' },
   bar: {
-    alignSelf: 'center',
-    width: '100%',
-    maxWidth: SIZES.maxContentWidth,
+    ...CONTENT_COLUMN,
     paddingHorizontal: SPACING.lg,
     borderRadius: RADIUS.button,
     backgroundColor: colors.inverseSurface,

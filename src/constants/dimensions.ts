@@ -20,6 +20,13 @@ export const SIZES = {
   twoPaneWidth: 768,
 } as const;
 
+/** The style of a centered column that fills a phone and stops at `maxContentWidth` on a tablet. */
+export const CONTENT_COLUMN = {
+  alignSelf: 'center',
+  width: '100%',
+  maxWidth: SIZES.maxContentWidth,
+} as const;
+
 export const OPACITY = { pressed: 0.6, disabled: 0.45, scrim: 0.5 } as const;
 
 export const DURATIONS_MS = { fast: 150, regular: 250 } as const;

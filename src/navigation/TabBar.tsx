@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { AppPressable } from '../components/AppPressable';
 import { AppText } from '../components/AppText';
-import { RADIUS, SIZES, SPACING } from '../constants/dimensions';
+import { CONTENT_COLUMN, RADIUS, SIZES, SPACING } from '../constants/dimensions';
 import { BAR_MAX_FONT_SCALE } from '../constants/typography';
 import { createThemedStyles } from '../hooks/createThemedStyles';
 import type { TabParams } from '../models/routes/RootStackParams';
@@ -61,7 +61,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
 
 const useStyles = createThemedStyles((colors) => ({
   bar: { borderTopWidth: SIZES.border, borderTopColor: colors.border, backgroundColor: colors.surface },
-  tabs: { flexDirection: 'row', alignSelf: 'center', width: '100%', maxWidth: SIZES.maxContentWidth },
+  tabs: { flexDirection: 'row', ...CONTENT_COLUMN },
   tab: { flex: 1, alignItems: 'center', gap: SPACING.xs / 2, paddingVertical: SPACING.sm },
   // Android loses the radius of a view that gains its background later, unless the view clips.
   indicator: {

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { SIZES, SPACING } from '../../constants/dimensions';
+import { CONTENT_COLUMN, SIZES, SPACING } from '../../constants/dimensions';
 import { BAR_MAX_FONT_SCALE } from '../../constants/typography';
 import { createThemedStyles } from '../../hooks/createThemedStyles';
 import { AppPressable } from '../AppPressable';
@@ -64,9 +64,7 @@ export function ChapterBar({ previous, next }: PageLinks): ReactElement {
 const useStyles = createThemedStyles((colors) => ({
   bar: { borderTopWidth: SIZES.border, borderTopColor: colors.border, backgroundColor: colors.background },
   content: {
-    alignSelf: 'center',
-    width: '100%',
-    maxWidth: SIZES.maxContentWidth,
+    ...CONTENT_COLUMN,
     justifyContent: 'space-between',
   },
   button: {

@@ -2,7 +2,7 @@ import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flas
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { SIZES, SPACING } from '../../constants/dimensions';
+import { CONTENT_COLUMN, SPACING } from '../../constants/dimensions';
 import type { BibleVerse } from '../../models/BibleVerse';
 
 interface VerseListProps extends Pick<
@@ -86,6 +86,6 @@ export function VerseList({
 }
 
 const styles = StyleSheet.create({
-  column: { flex: 1, alignSelf: 'center', width: '100%', maxWidth: SIZES.maxContentWidth },
+  column: { flex: 1, ...CONTENT_COLUMN },
   transparent: { opacity: 0 },
 });

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { SIZES, SPACING } from '../../constants/dimensions';
+import { CONTENT_COLUMN, SPACING } from '../../constants/dimensions';
 
 /** Holds a `ChipRow` above a list, where it stays while the list scrolls or reloads. */
 export function FilterBar({ label, children }: { label: string; children: ReactNode }): ReactElement {
@@ -14,9 +14,7 @@ export function FilterBar({ label, children }: { label: string; children: ReactN
 
 const styles = StyleSheet.create({
   bar: {
-    alignSelf: 'center',
-    width: '100%',
-    maxWidth: SIZES.maxContentWidth,
+    ...CONTENT_COLUMN,
     paddingTop: SPACING.sm,
     paddingHorizontal: SPACING.lg,
   },

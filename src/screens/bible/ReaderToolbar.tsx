@@ -5,7 +5,7 @@ import { AppPressable } from '../../components/AppPressable';
 import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
 import { Row } from '../../components/Stack';
-import { SIZES, SPACING } from '../../constants/dimensions';
+import { CONTENT_COLUMN, SIZES, SPACING } from '../../constants/dimensions';
 import { BAR_MAX_FONT_SCALE } from '../../constants/typography';
 import { createThemedStyles } from '../../hooks/createThemedStyles';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
@@ -47,7 +47,7 @@ export function ReaderToolbar(): ReactElement {
 
 const useStyles = createThemedStyles((colors) => ({
   bar: { borderBottomWidth: SIZES.border, borderBottomColor: colors.border, backgroundColor: colors.surface },
-  content: { alignSelf: 'center', width: '100%', maxWidth: SIZES.maxContentWidth },
+  content: CONTENT_COLUMN,
   button: {
     flexGrow: 1,
     flexDirection: 'row',

@@ -6,7 +6,7 @@ import { Button, type ButtonProps } from '../../components/Button';
 import { HeroPanel } from '../../components/HeroPanel';
 import { Screen } from '../../components/Screen';
 import { Stack } from '../../components/Stack';
-import { SIZES, SPACING } from '../../constants/dimensions';
+import { CONTENT_COLUMN, SPACING } from '../../constants/dimensions';
 
 interface OnboardingLayoutProps {
   /** Its background must be the header colour, which continues into the hero. */
@@ -49,9 +49,7 @@ const styles = StyleSheet.create({
   hero: { flexGrow: 3, alignItems: 'center', justifyContent: 'center', padding: SPACING.lg },
   body: { flexGrow: 2, paddingTop: SPACING.xl },
   column: {
-    alignSelf: 'center',
-    width: '100%',
-    maxWidth: SIZES.maxContentWidth,
+    ...CONTENT_COLUMN,
     paddingHorizontal: SPACING.xl,
     paddingVertical: SPACING.sm,
   },

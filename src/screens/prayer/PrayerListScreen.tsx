@@ -9,7 +9,7 @@ import { ScrollContent } from '../../components/ScrollContent';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { Stack } from '../../components/Stack';
 import { TabHeader } from '../../components/TabHeader';
-import { SIZES, SPACING } from '../../constants/dimensions';
+import { CONTENT_COLUMN, SPACING } from '../../constants/dimensions';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { usePrayerDraftList } from '../../hooks/usePrayerDrafts';
 import { useHasArchivedPrayers, usePrayerList } from '../../hooks/usePrayers';
@@ -100,9 +100,7 @@ export function PrayerListScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   filter: {
-    alignSelf: 'center',
-    width: '100%',
-    maxWidth: SIZES.maxContentWidth,
+    ...CONTENT_COLUMN,
     paddingHorizontal: SPACING.lg,
     paddingTop: SPACING.lg,
   },

@@ -5,7 +5,7 @@ import { BookGrid } from '../../components/bible/BookGrid';
 import { Chip } from '../../components/Chip';
 import { ChipRow } from '../../components/ChipRow';
 import { Sheet } from '../../components/modals/Sheet';
-import { SIZES, SPACING } from '../../constants/dimensions';
+import { CONTENT_COLUMN, SPACING } from '../../constants/dimensions';
 import { getBook } from '../../data/books';
 import { formatReferences } from '../../domain/references/formatReferences';
 import { formatDateRange } from '../../domain/search/formatDateRange';
@@ -109,9 +109,7 @@ export function FilterChips({ filters, currentDate, onAdd, onRemove }: FilterChi
 
 const styles = StyleSheet.create({
   bar: {
-    alignSelf: 'center',
-    width: '100%',
-    maxWidth: SIZES.maxContentWidth,
+    ...CONTENT_COLUMN,
     paddingHorizontal: SPACING.lg,
     paddingTop: SPACING.md,
     paddingBottom: SPACING.xs,

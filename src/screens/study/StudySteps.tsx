@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { ProgressBar } from '../../components/ProgressBar';
 import { Row, Stack } from '../../components/Stack';
-import { SIZES, SPACING } from '../../constants/dimensions';
+import { CONTENT_COLUMN, SPACING } from '../../constants/dimensions';
 import { BAR_MAX_FONT_SCALE } from '../../constants/typography';
 import { getStepFraction } from '../../domain/study/studyTimers';
 import { useTickingTime } from '../../hooks/useTickingTime';
@@ -42,9 +42,7 @@ export function StudySteps({ session }: { session: StudySession }): ReactElement
 
 const styles = StyleSheet.create({
   row: {
-    alignSelf: 'center',
-    width: '100%',
-    maxWidth: SIZES.maxContentWidth,
+    ...CONTENT_COLUMN,
     paddingHorizontal: SPACING.lg,
     paddingTop: SPACING.lg,
     paddingBottom: SPACING.xs,

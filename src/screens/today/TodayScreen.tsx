@@ -8,7 +8,7 @@ import { QueryView } from '../../components/QueryView';
 import { Screen, ScreenFooter } from '../../components/Screen';
 import { Stack } from '../../components/Stack';
 import { TabHeader } from '../../components/TabHeader';
-import { SIZES, SPACING } from '../../constants/dimensions';
+import { CONTENT_COLUMN, SPACING } from '../../constants/dimensions';
 import { BAR_MAX_FONT_SCALE } from '../../constants/typography';
 import { getDailyContent } from '../../domain/daily/getDailyContent';
 import { formatDate } from '../../domain/dates/formatDates';
@@ -78,5 +78,5 @@ export function TodayScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  content: { alignSelf: 'center', width: '100%', maxWidth: SIZES.maxContentWidth, padding: SPACING.lg },
+  content: { ...CONTENT_COLUMN, padding: SPACING.lg },
 });

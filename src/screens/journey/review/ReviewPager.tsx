@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '../../../components/Button';
 import { IconButton } from '../../../components/IconButton';
 import { Row } from '../../../components/Stack';
-import { RADIUS, SIZES, SPACING } from '../../../constants/dimensions';
+import { CONTENT_COLUMN, RADIUS, SIZES, SPACING } from '../../../constants/dimensions';
 import { createThemedStyles } from '../../../hooks/createThemedStyles';
 import { useBottomInset } from '../../../hooks/useBottomInset';
 
@@ -101,16 +101,12 @@ const useStyles = createThemedStyles((colors) => ({
   pages: { height: '100%' },
   page: {
     flexGrow: 1,
-    alignSelf: 'center',
-    width: '100%',
-    maxWidth: SIZES.maxContentWidth,
+    ...CONTENT_COLUMN,
     padding: SPACING.lg,
     paddingBottom: SPACING.xs,
   },
   controls: {
-    alignSelf: 'center',
-    width: '100%',
-    maxWidth: SIZES.maxContentWidth,
+    ...CONTENT_COLUMN,
     paddingTop: SPACING.sm,
     paddingLeft: SPACING.sm,
     paddingRight: SPACING.lg,

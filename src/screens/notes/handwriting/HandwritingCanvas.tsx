@@ -5,7 +5,7 @@ import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useStore } from 'zustand';
 
 import { HandwritingPage } from '../../../components/handwriting/HandwritingPage';
-import { SIZES } from '../../../constants/dimensions';
+import { CONTENT_COLUMN, SIZES } from '../../../constants/dimensions';
 import { groupStrokesByPage, PAGE_PITCH, PAGE_WIDTH } from '../../../domain/handwriting/pageGeometry';
 import type { PointerSample } from '../../../domain/handwriting/pointerTrace';
 import { createThemedStyles } from '../../../hooks/createThemedStyles';
@@ -74,5 +74,5 @@ const useStyles = createThemedStyles((colors) => ({
   pages: { position: 'absolute', pointerEvents: 'none' },
   page: { position: 'absolute', width: '100%' },
   bars: { borderTopWidth: SIZES.border, borderTopColor: colors.border, backgroundColor: colors.surface },
-  barContent: { alignSelf: 'center', width: '100%', maxWidth: SIZES.maxContentWidth },
+  barContent: CONTENT_COLUMN,
 }));

@@ -4,7 +4,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { DraftGuard } from '../../../components/DraftGuard';
 import { IconButton } from '../../../components/IconButton';
 import { Screen } from '../../../components/Screen';
-import { SIZES, SPACING } from '../../../constants/dimensions';
+import { CONTENT_COLUMN, SPACING } from '../../../constants/dimensions';
 import { appendNewRefs } from '../../../domain/references/verseRefs';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useBottomInset } from '../../../hooks/useBottomInset';
@@ -88,9 +88,7 @@ const styles = StyleSheet.create({
   // A long title or large text scrolls here and leaves the rest to the page.
   heading: { flexGrow: 0, maxHeight: '30%' },
   headingContent: {
-    alignSelf: 'center',
-    width: '100%',
-    maxWidth: SIZES.maxContentWidth,
+    ...CONTENT_COLUMN,
     paddingTop: SPACING.sm,
     paddingLeft: SPACING.lg,
     paddingRight: SPACING.sm,
