@@ -47,7 +47,10 @@ export function createIosAppBlocker(promptTracker: SystemPromptTracker): AppBloc
     requestPermission: () =>
       promptTracker
         .trackPrompt(() => DeviceActivity.requestAuthorization('individual'))
-        .then(getPermission, () => 'denied'),
+        .then(getPermission, (error: unknown) => {
+          console.warn(error);
+          return 'denied';
+        }),
     async getSelectionCount() {
       const metadata = DeviceActivity.activitySelectionMetadata({ activitySelectionId: SELECTION_ID });
       return metadata ? metadata.applicationCount + metadata.categoryCount + metadata.webDomainCount : 0;
