@@ -7,14 +7,14 @@ import { createFolderRepository } from '../../database/folders/createFolderRepos
 import { createSuggestionRepository } from '../../database/notes/createSuggestionRepository';
 import type { RepositoryContext } from '../../database/RepositoryContext';
 
-async function seed(context: RepositoryContext) {
+async function seedJournal(context: RepositoryContext) {
   const folderId = await createFolderRepository(context).createFolder('Sundays');
   await saveTestNote(context, { speaker: 'Okafor', body: 'Romans 5', folderId });
   await saveTestNote(context, { id: 'note', title: 'Alive', speaker: 'Okafor', body: 'Romans 6' });
 }
 
 function renderNote(isJustSaved: boolean) {
-  return renderScreen({ name: 'NoteDetail', params: { noteId: 'note', isJustSaved } }, { seed });
+  return renderScreen({ name: 'NoteDetail', params: { noteId: 'note', isJustSaved } }, { seed: seedJournal });
 }
 
 test('applies both suggestions from one sheet', async () => {

@@ -6,7 +6,7 @@ import { renderScreen } from '../../../test/renderScreen';
 import { createFolderRepository } from '../../database/folders/createFolderRepository';
 import type { RepositoryContext } from '../../database/RepositoryContext';
 
-async function seed(context: RepositoryContext) {
+async function seedJournal(context: RepositoryContext) {
   const folderId = await createFolderRepository(context).createFolder('Sundays');
   await saveTestNote(context, { title: 'God with us', date: '2026-12-24', folderId });
   await saveTestNote(context, { title: 'Peace with God', date: '2027-01-03' });
@@ -14,7 +14,7 @@ async function seed(context: RepositoryContext) {
 }
 
 test('lists notes newest first under month labels', async () => {
-  await renderScreen('Notes', { seed });
+  await renderScreen('Notes', { seed: seedJournal });
   const texts = await screen.findAllByText(/God|^\w+ 202\d$/);
   expect(texts.map((text) => text.props.children)).toEqual([
     'January 2027',
@@ -26,7 +26,7 @@ test('lists notes newest first under month labels', async () => {
 });
 
 test('rejects a folder name that is in use', async () => {
-  await renderScreen('Notes', { seed });
+  await renderScreen('Notes', { seed: seedJournal });
   await pressControl('New folder');
   fireEvent.changeText(await screen.findByLabelText('Folder name'), 'SUNDAYS');
   await pressControl('Create folder');
@@ -34,7 +34,7 @@ test('rejects a folder name that is in use', async () => {
 });
 
 test('shows all notes again after the selected folder is deleted', async () => {
-  await renderScreen('Notes', { seed });
+  await renderScreen('Notes', { seed: seedJournal });
   await pressControl('Sundays', 'radio');
   await pressControl('Delete folder');
   await pressControl('Delete');

@@ -6,7 +6,7 @@ import { renderScreen } from '../../../test/renderScreen';
 import type { RepositoryContext } from '../../database/RepositoryContext';
 import { createSeriesRepository } from '../../database/series/createSeriesRepository';
 
-async function seed(context: RepositoryContext) {
+async function seedJournal(context: RepositoryContext) {
   await saveTestNote(context, { title: 'Ungrouped' });
   const noteIds = [
     await saveTestNote(context, { title: 'First' }),
@@ -15,7 +15,9 @@ async function seed(context: RepositoryContext) {
   await createSeriesRepository({ ...context, createId: () => 'series' }).createSeries('Romans', noteIds);
 }
 
-beforeEach(() => renderScreen({ name: 'SeriesDetail', params: { seriesId: 'series' } }, { seed }));
+beforeEach(() =>
+  renderScreen({ name: 'SeriesDetail', params: { seriesId: 'series' } }, { seed: seedJournal }),
+);
 
 test('renames the series', async () => {
   await pressControl('Rename series');

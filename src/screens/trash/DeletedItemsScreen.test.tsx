@@ -8,14 +8,14 @@ import type { RepositoryContext } from '../../database/RepositoryContext';
 import { createTrashRepository } from '../../database/trash/createTrashRepository';
 import { dispatchLockEvent } from '../../stores/lockStore';
 
-async function seed(context: RepositoryContext) {
+async function seedJournal(context: RepositoryContext) {
   const trash = createTrashRepository(context);
   await trash.trashItem({ kind: 'note', id: await saveTestNote(context, { title: 'Hope' }) });
   await seedPrayer(context, { title: 'Secret', isPrivate: true }, 'prayer');
   await trash.trashItem({ kind: 'prayer', id: 'prayer' });
 }
 
-beforeEach(() => renderScreen({ name: 'DeletedItems' }, { seed }));
+beforeEach(() => renderScreen({ name: 'DeletedItems' }, { seed: seedJournal }));
 
 test('leaves out a private prayer while locked', async () => {
   await screen.findByText('Note · 30 days left');
